@@ -1,11 +1,12 @@
 import type { PriceFields } from '../prices/price-schema';
 import type { Kind } from './kinds';
+import { isMeal } from './labels/meal';
+import { plainText } from './labels/plain-text';
+import type { SizeName } from './labels/size-names';
+import { kindsOf } from './labels/toppings';
+import { totalsOf } from './labels/totals';
 
-/** What one seller means by a size name: "Large" is 14 inches here and 16 next door. */
-export interface SizeName {
-  name: string;
-  diameterIn: number;
-}
+export type { SizeName };
 
 export type ItemDescription = Omit<
   PriceFields,
@@ -22,11 +23,14 @@ export interface ItemFacts {
 
 /** What an item is and how much of it a price buys. A curator's correction wins over any reading. */
 export function itemFacts(item: ItemDescription, sizeNames: readonly SizeName[]): ItemFacts {
-  const named = sizeNames.find(({ name }) => name.toLowerCase() === item.sizeLabel.toLowerCase());
+  const { category, deal, slicesPerPizza } = item;
+  const name = plainText(item.itemName);
+  const label = plainText(item.sizeLabel);
+  const totals = totalsOf({ name, label, category, deal, slicesPerPizza }, sizeNames);
   return {
-    areaSqIn: item.areaSqIn ?? (named ? Math.PI * (named.diameterIn / 2) ** 2 : null),
-    weightOz: item.weightOz,
-    kinds: [],
-    isMeal: item.isMeal ?? true,
+    areaSqIn: item.areaSqIn ?? totals.areaSqIn,
+    weightOz: item.weightOz ?? totals.weightOz,
+    kinds: kindsOf(`${name}; ${label}`),
+    isMeal: item.isMeal ?? isMeal(name),
   };
 }
