@@ -1,3 +1,5 @@
+export const APP_NAME = 'Fairfax Pizza Prices';
+
 /** "1 price", "1,200 prices". */
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

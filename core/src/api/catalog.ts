@@ -3,6 +3,7 @@ import { catalogDocumentSchema } from '../catalog/document';
 import { placeFieldsSchema, placeIdSchema } from '../places/place-schema';
 import { priceFieldsSchema, priceIdSchema } from '../prices/price-schema';
 import type { Endpoints } from './endpoint';
+import { placeParams } from './params';
 
 const publicPriceSchema = priceFieldsSchema
   .omit({ areaSqIn: true, weightOz: true, slicesPerPizza: true, isMeal: true })
@@ -17,7 +18,7 @@ export const catalogEndpoints = {
   'GET /places/:id': {
     summary: 'One active place and its current prices, cheapest first',
     access: 'guest',
-    params: z.object({ id: placeIdSchema }),
+    params: placeParams,
     reply: placeFieldsSchema.extend({
       id: placeIdSchema,
       isChain: z.boolean(),

@@ -18,6 +18,7 @@ export interface ClientOptions {
 
 interface CallOptions {
   timeoutMs?: number;
+  headers?: Record<string, string>;
 }
 
 type Arguments<Name extends EndpointName> = keyof RequestOf<Name> extends never
@@ -69,6 +70,7 @@ export function createApi({ origin, fetch, token }: ClientOptions): Api {
         body,
         signal: timeout.signal,
         headers: {
+          ...request.headers,
           [APP_HEADER]: '1',
           ...(bearer && { authorization: `Bearer ${bearer}` }),
           ...(body && { 'content-type': `application/${request.file ? 'octet-stream' : 'json'}` }),

@@ -1,16 +1,7 @@
 import type * as z from 'zod';
+import type { Access } from '../accounts/access';
 
-/**
- * Who may call an endpoint. Each level includes those after it.
- * - guest: anyone.
- * - member: anyone signed in, even if suspended or still without a nickname.
- * - scout: a member with a nickname who is not suspended.
- * - curator: a scout with the curator flag.
- */
-export type Access = 'guest' | 'member' | 'scout' | 'curator';
-
-export const METHODS = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] as const;
-export type Method = (typeof METHODS)[number];
+type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
 export const API_PREFIX = '/api/v1';
 

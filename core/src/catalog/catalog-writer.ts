@@ -9,7 +9,8 @@ type Prices = CatalogDocument['prices'];
 type ValueOf<Name extends keyof Prices> = Prices[Name] extends Column<infer Value> ? Value : never;
 
 export interface CatalogWriter {
-  document: CatalogDocument;
+  /** The version is a hash of all the rest, so it is added afterwards. */
+  document: Omit<CatalogDocument, 'version'>;
   add(menu: Menu): void;
 }
 
@@ -30,7 +31,12 @@ export function catalogWriter(heading: Pick<Catalog, 'isSample' | 'taxRates'>): 
     source: sources.column,
     refreshed: refreshes.column,
   };
-  const document: CatalogDocument = { format: CATALOG_FORMAT, ...heading, places: [], prices };
+  const document: CatalogWriter['document'] = {
+    format: CATALOG_FORMAT,
+    ...heading,
+    places: [],
+    prices,
+  };
   let lastId = 0;
 
   function add(menu: Menu): void {

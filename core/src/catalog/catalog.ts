@@ -4,7 +4,7 @@ import { hasEnded } from '../prices/deal';
 import { CATEGORIES, type PriceEntry } from '../prices/price-entry';
 import { KINDS } from '../value/kinds';
 import type { TaxRates } from '../value/tax';
-import { expandColumn } from './column';
+import { expandColumn, type Column } from './column';
 import type { CatalogDocument } from './document';
 
 /** Raise this when the document changes shape: devices then drop the copy that they saved. */
@@ -70,4 +70,19 @@ export function openCatalog(document: CatalogDocument, today: string): Catalog {
     }
   });
   return { isSample: document.isSample, taxRates: document.taxRates, menus, prices };
+}
+
+/** Whether a saved document is of this format and whole. One that is not must be fetched again. */
+export function isIntact({ format, places, prices }: CatalogDocument): boolean {
+  const { countByPlace, idSteps, cents, ...columns } = prices;
+  const count = countByPlace.reduce((sum, each) => sum + each, 0);
+  const isWhole = ({ values, refs }: Column<unknown>): boolean =>
+    refs.length === count && refs.filter((ref) => ref === 0).length === values.length;
+  return (
+    format === CATALOG_FORMAT &&
+    places.length === countByPlace.length &&
+    idSteps.length === count &&
+    cents.length === count &&
+    Object.values(columns).every(isWhole)
+  );
 }

@@ -14,6 +14,7 @@ const amount = z.number().nullable();
 /** The catalog as it travels and as a device saves it. docs/api.md explains how to unpack it. */
 export const catalogDocumentSchema = z.object({
   format: z.literal(CATALOG_FORMAT),
+  version: z.string().describe('Changes with the content. In quotes, it is also the ETag.'),
   isSample: z.boolean(),
   taxRates: z.object({ preparedBasisPoints: z.int(), groceryBasisPoints: z.int() }),
   places: z.array(placeFieldsSchema.extend({ id: placeIdSchema })),

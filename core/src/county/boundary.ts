@@ -15,3 +15,8 @@ export function isInsideOutline({ lat, lng }: Point): boolean {
   });
   return crossings.length % 2 === 1;
 }
+
+export function isInsideBox({ lat, lng }: Point): boolean {
+  const { south, north, west, east } = COUNTY_BOX;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}

@@ -25,3 +25,27 @@ export interface Place extends Point {
   /** The OpenStreetMap element that details came from, such as "node/123". */
   osmId: string | null;
 }
+
+/** What the branches of one chain have in common, whatever the letter case. Null for no chain. */
+export function chainKey({ chainName }: Pick<Place, 'chainName'>): string | null {
+  return chainName?.toLowerCase() ?? null;
+}
+
+/** A new place's fields, where nobody has said otherwise. */
+export const PLACE_DEFAULTS = {
+  chainName: null,
+  phone: null,
+  orderUrl: null,
+  menuSourceUrl: null,
+  taxBasisPoints: null,
+  deliveryFeeCents: null,
+  deliveryMinimumCents: null,
+  osmId: null,
+} satisfies Partial<Place>;
+
+/** Name and address identify a place, whatever the letter case. A unique index agrees. */
+export function placeIdentity({ name, address }: Pick<Place, 'name' | 'address'>): string {
+  return `${name}\n${address}`.toLowerCase();
+}
+
+export const OPENSTREETMAP_CREDIT = '© OpenStreetMap contributors (ODbL)';

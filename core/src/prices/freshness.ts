@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../county/time';
+import { countyDay, DAY_MS, HOUR_MS, MINUTE_MS } from '../county/time';
 import { counted } from '../words';
 
 export type Freshness = 'fresh' | 'aging' | 'stale' | 'unknown';
@@ -35,4 +35,11 @@ export function timeAgo(moment: number, now: number): string {
   if (elapsed < DAY_MS) return ago('hour', HOUR_MS);
   if (elapsed < 61 * DAY_MS) return ago('day', DAY_MS);
   return elapsed < 365 * DAY_MS ? ago('month', 30.5 * DAY_MS) : ago('year', 365 * DAY_MS);
+}
+
+export const FUTURE_DATE = 'The date cannot be in the future.';
+
+/** Dates compare by county day, so a clock that runs a little fast is no fault. */
+export function isFuture(moment: string, now: number): boolean {
+  return Date.parse(moment) > now && countyDay(Date.parse(moment)) > countyDay(now);
 }

@@ -22,6 +22,8 @@ export const SOURCE_LABELS: Record<SourceType, string> = {
   curator_entry: 'Curator entry',
 };
 
+export const MAX_PRICE_CENTS = 100_000;
+
 export const PRICES_MAY_CHANGE = 'Prices, promotions, fees, taxes and availability may change.';
 export const CONFIRM_TOTAL = 'Confirm final total with the provider.';
 

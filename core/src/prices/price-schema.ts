@@ -1,17 +1,14 @@
 import * as z from 'zod';
 import { line } from '../text-schema';
 import { DEAL_FULFILLMENTS, type Deal } from './deal';
-import { CATEGORIES, SOURCE_TYPES } from './price-entry';
+import { CATEGORIES, MAX_PRICE_CENTS, SOURCE_TYPES } from './price-entry';
 
 export const priceIdSchema = z.int32().positive();
-
-/** A price's id in a route's path, where it arrives as text. */
-export const priceIdParam = z.coerce.number<number>().pipe(priceIdSchema);
 
 export const priceCentsSchema = z
   .int('Enter the price.')
   .min(1, 'The price must be more than zero.')
-  .max(100_000, 'The price must be at most $1,000.');
+  .max(MAX_PRICE_CENTS, 'The price must be at most $1,000.');
 
 const quantity = z.int('Enter a whole number from 2 to 20.').min(2).max(20);
 
@@ -42,6 +39,7 @@ export const priceFieldsSchema = z.object({
   refreshedAt: z.iso
     .datetime({ offset: true, error: 'Enter a date.' })
     .regex(/^20/, 'Enter a date in this century.')
+    .pipe(z.string().overwrite((moment) => new Date(moment).toISOString()))
     .nullable(),
   deal: dealSchema,
   // The curator's corrections. While they are null, the label and the name are read instead.

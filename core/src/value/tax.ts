@@ -1,8 +1,18 @@
+import type { PriceEntry } from '../prices/price-entry';
+
 /** Rates in hundredths of a percent, so that they are whole numbers. */
 export interface TaxRates {
   preparedBasisPoints: number;
   groceryBasisPoints: number;
 }
 
-/** 6% sales tax plus the county's 4% meals tax, and 1% on groceries, until a curator edits them. */
-export const COUNTY_TAX_RATES: TaxRates = { preparedBasisPoints: 1_000, groceryBasisPoints: 100 };
+/** Whether the pizza is sold hot. A grocery's deals are on what it has in the freezer. */
+export function isHot({ item, place }: PriceEntry): boolean {
+  return item.category === 'deal' ? place.type === 'restaurant' : item.category !== 'frozen';
+}
+
+/** A place's own rate if a curator has set one, or else the county's rate for this sort of food. */
+export function taxBasisPoints(entry: PriceEntry, rates: TaxRates): number {
+  const countyRate = isHot(entry) ? rates.preparedBasisPoints : rates.groceryBasisPoints;
+  return entry.place.taxBasisPoints ?? countyRate;
+}
