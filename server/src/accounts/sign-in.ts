@@ -1,0 +1,69 @@
+import type { Member } from '@pizza/core/accounts/account-schema';
+import { ApiError } from '@pizza/core/api/api-error';
+import type { Db } from '../db/database';
+import { TooManyRequests } from '../http/refusals';
+import { LIMITS } from '../http/throttle';
+import type { Services } from '../services';
+import { checkCode, spendCodes, type CodeAttempt } from './codes';
+import { MEMBER_FIELDS, setPassword } from './members';
+import { refuseGuessablePassword } from './passwords';
+
+export function findAccount(
+  db: Db,
+  emailHash: string,
+): Promise<(Member & { passwordHash: string | null }) | undefined> {
+  return db
+    .selectFrom('credentials')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select([...MEMBER_FIELDS, 'passwordHash'])
+    .where('emailHash', '=', emailHash)
+    .executeTakeFirst();
+}
+
+export async function createAccount(db: Db, emailHash: string): Promise<Member> {
+  const member = await db
+    .insertInto('members')
+    .defaultValues()
+    .returning(MEMBER_FIELDS)
+    .executeTakeFirstOrThrow();
+  await db.insertInto('credentials').values({ emailHash, memberId: member.id }).execute();
+  return member;
+}
+
+/** Nothing of a sign-up is stored until its code is proved, so an unverified one gains nothing. */
+export async function proveByCode(services: Services, attempt: CodeAttempt): Promise<Member> {
+  const { db, hash, passwords, throttle } = services;
+  const { intent } = attempt;
+  const password = intent.purpose === 'sign_in' ? null : intent.password;
+  if (password) refuseGuessablePassword(password, intent.email);
+  await checkCode(services, attempt);
+
+  const emailHash = hash('email', intent.email);
+  const passwordHash = password && (await passwords.hash(password));
+  await throttle.reset('passwordsForAddress', emailHash);
+  return db.transaction().execute(async (trx) => {
+    await spendCodes(trx, emailHash, hash('challenge', attempt.challenge));
+    const member = (await findAccount(trx, emailHash)) ?? (await createAccount(trx, emailHash));
+    if (passwordHash) await setPassword(trx, member.id, passwordHash);
+    return member;
+  });
+}
+
+export async function proveByPassword(
+  { db, hash, passwords, throttle }: Services,
+  { email, password, client }: { email: string; password: string; client: string },
+): Promise<Member> {
+  const emailHash = hash('email', email);
+  await throttle.spend('passwordsFromClient', client);
+  await throttle.spend('passwordsForAddressFromClient', emailHash + client);
+  if (!(await throttle.isWithin('passwordsForAddress', emailHash))) {
+    const advice = 'Too many tries for this address. Sign in with an e-mailed code instead.';
+    throw new TooManyRequests(advice, LIMITS.passwordsForAddress.duration);
+  }
+
+  const account = await findAccount(db, emailHash);
+  const isRight = await passwords.matches(password, account?.passwordHash);
+  if (!account || !isRight) throw new ApiError(401, 'The e-mail address or password is wrong.');
+  await throttle.reset('passwordsForAddressFromClient', emailHash + client);
+  return account;
+}

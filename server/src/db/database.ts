@@ -1,0 +1,65 @@
+import { Socket } from 'node:net';
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+/** The query builder, or a transaction of it. */
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  db: Db;
+  /** The same connections, for prepared statements, which Kysely does not offer. */
+  pool: pg.Pool;
+}
+
+/** How long one statement may take. A request's must end before the app gives up on it. */
+export const TIMEOUTS = { request: 8_000, bulk: 600_000 };
+
+const CONNECT_TIMEOUT_MS = 3_000;
+const IDLE_MS = 10_000;
+
+const types = new pg.TypeOverrides();
+// A date is a day on the county's calendar, and a Date would move it into the server's zone.
+types.setTypeParser(pg.types.builtins.DATE, (day) => day);
+// Counts and revisions stay far below 2^53.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function openDatabase(url: string, timeoutMs = TIMEOUTS.request): Database {
+  // pg falls back on $USER, which services and containers often lack.
+  if (!url.includes('@')) pg.defaults.user ??= userInfo().username;
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_MS,
+    // PostgreSQL cannot time a statement out for us once the network has gone silent.
+    stream: () => {
+      const socket = new Socket();
+      return socket.setTimeout(Math.max(timeoutMs, IDLE_MS) + 1_000, () => socket.destroy());
+    },
+  });
+  // A lost connection fails its query and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool };
+}
+
+/** Opens a database for one long job, such as a migration or an import, and closes it after. */
+export async function withDatabase<Result>(
+  url: string,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = openDatabase(url, TIMEOUTS.bulk);
+  try {
+    return await work(database);
+  } finally {
+    await database.pool.end();
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  contract,
+  type AccessOf,
+  type EndpointName,
+  type InputOf,
+  type ReplyOf,
+} from '@pizza/core/api/contract';
+import type { Endpoint } from '@pizza/core/api/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import * as z from 'zod';
+import type { Viewer } from '../accounts/sessions';
+
+/** A reply that is JSON already. The busiest routes use it, and tests hold it to their schema. */
+export class RawJson {
+  constructor(readonly payload: string | Buffer) {}
+}
+
+export type Call<Name extends EndpointName> = InputOf<Name> & {
+  viewer: AccessOf<Name> extends 'guest' ? null : Viewer;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type Answer<Name extends EndpointName> =
+  ReplyOf<Name> extends undefined ? void : ReplyOf<Name> | RawJson;
+
+/** Serves one endpoint of the contract, which supplies its path, schemas and access rule. */
+export type Route = <Name extends EndpointName>(
+  name: Name,
+  handler: (call: Call<Name>) => Promise<Answer<Name>> | Answer<Name>,
+) => void;
+
+const problemSchema = z
+  .object({ message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+  .describe('A refusal');
+
+function schemaOf({
+  summary,
+  access,
+  params,
+  query,
+  body,
+  reply,
+  uploadLimit,
+}: Endpoint): FastifySchema {
+  const upload = uploadLimit ? ' The body is the file, as application/octet-stream.' : '';
+  return {
+    summary,
+    description: `Open to any ${access}.${upload}`,
+    security: access === 'guest' ? [] : [{ token: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: {
+      ...(reply ? { 200: reply } : { 204: z.undefined().describe('Done') }),
+      default: problemSchema,
+    },
+  };
+}
+
+export function routeOn(api: FastifyInstance): Route {
+  return (name, handler) => {
+    const endpoint: Endpoint = contract[name];
+    const [method, url] = name.split(' ');
+    api.route({
+      method,
+      url,
+      schema: schemaOf(endpoint),
+      config: { access: endpoint.access },
+      bodyLimit: endpoint.uploadLimit,
+      async handler(request, reply) {
+        const { params, query, body, viewer } = request;
+        const file = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+        // Fastify has checked each part against the very schemas that Call is derived from.
+        const call: unknown = { params, query, body, file, viewer, request, reply };
+        const answer: unknown = await handler(call as Call<typeof name>);
+        if (!endpoint.reply) return reply.code(204).send();
+        if (!(answer instanceof RawJson)) return answer;
+        return reply.type('application/json; charset=utf-8').send(answer.payload);
+      },
+    });
+  };
+}

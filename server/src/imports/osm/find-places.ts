@@ -1,0 +1,109 @@
+import type { CuratedPlace } from '@pizza/core/api/curation';
+import { nearestTown } from '@pizza/core/county/areas';
+import { isInsideBox } from '@pizza/core/county/boundary';
+import { milesBetween, type Point } from '@pizza/core/county/distance';
+import { PLACE_COLUMNS } from '@pizza/core/imports/columns';
+import { knownChain } from '@pizza/core/places/chains';
+import { isWebLink } from '@pizza/core/places/links';
+import { chainKey, PLACE_DEFAULTS, placeIdentity } from '@pizza/core/places/place';
+import type { PlaceFields } from '@pizza/core/places/place-schema';
+import { searchable } from '@pizza/core/search';
+import { allPlaces } from '../../curation/places';
+import type { Db } from '../../db/database';
+import type { Throttle } from '../../http/throttle';
+import { OperatorError } from '../../operator-error';
+import { PLACE_LAYOUT } from '../place-layout';
+import { toCsv } from '../sheet/csv';
+import { writeFields } from '../sheet/layout';
+import { askOverpass, type OsmElement } from './overpass';
+
+// Two sources can pin one supermarket at opposite ends of its parking lot.
+const SAME_SITE_MILES = 0.2;
+
+const FILLER = /\b(the|and|pizza|pizzeria|restaurant|supermarket|market|foods?)\b|&/g;
+
+function addressOf(tags: OsmElement['tags'], point: Point): string {
+  const town = tags['addr:city'] ?? nearestTown(point).name;
+  const [number, street] = [tags['addr:housenumber'], tags['addr:street']];
+  return number && street
+    ? `${number} ${street}, ${town}, VA ${tags['addr:postcode'] ?? ''}`.trim()
+    : `Near ${town}, VA (${point.lat.toFixed(4)}, ${point.lng.toFixed(4)})`;
+}
+
+function toPlace({
+  type,
+  id,
+  tags,
+  center,
+  lat = center?.lat,
+  lon = center?.lon,
+}: OsmElement): PlaceFields[] {
+  if (!tags.name || lat === undefined || lon === undefined) return [];
+  const point = { lat, lng: lon };
+  if (!isInsideBox(point)) return [];
+  const chain = knownChain(tags.brand ?? tags.name);
+  const links = [tags.website, tags['contact:website'], chain?.website].map((link) => link ?? null);
+  return [
+    {
+      ...PLACE_DEFAULTS,
+      ...point,
+      name: tags.name,
+      type: tags.shop === 'supermarket' ? 'grocery' : 'restaurant',
+      chainName: chain?.name ?? tags.brand ?? null,
+      address: addressOf(tags, point),
+      phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0] ?? null,
+      orderUrl: links.find(isWebLink) ?? null,
+      osmId: `${type}/${id}`,
+    },
+  ];
+}
+
+function haveLikeNames(a: PlaceFields, b: PlaceFields): boolean {
+  const [short, long] = [a, b]
+    .map(({ name }) => searchable(name).replace(FILLER, '').replaceAll(' ', '') || searchable(name))
+    .sort((x, y) => x.length - y.length);
+  return short === long || (short.length >= 4 && long.startsWith(short));
+}
+
+function isSamePlace(a: PlaceFields, b: PlaceFields): boolean {
+  if (placeIdentity(a) === placeIdentity(b)) return true;
+  if (a.type !== b.type || milesBetween(a, b) > SAME_SITE_MILES) return false;
+  return (a.chainName !== null && chainKey(a) === chainKey(b)) || haveLikeNames(a, b);
+}
+
+/** A known place keeps all it has. Its blanks are filled once, so one that a curator empties stays empty. */
+function rowForKnown(known: CuratedPlace, found: PlaceFields): Partial<PlaceFields> {
+  const { name, type, address } = known;
+  if (known.osmId) return { name, type, address };
+  return {
+    name,
+    type,
+    address,
+    osmId: found.osmId,
+    phone: known.phone ? null : found.phone,
+    orderUrl: known.orderUrl ? null : found.orderUrl,
+  };
+}
+
+/** The county's pizzerias and supermarkets in OpenStreetMap, as a places file ready to import. */
+export async function findPlaces(
+  db: Db,
+  throttle: Throttle,
+  overpassUrl: string | null,
+): Promise<Buffer> {
+  if (!overpassUrl) throw new OperatorError('Finding places is switched off: set OVERPASS_URL.');
+  const found = (await askOverpass(overpassUrl, throttle)).flatMap(toPlace);
+  const stored = await allPlaces(db);
+
+  // A shop is often mapped twice, as a point and as its building.
+  const seen: PlaceFields[] = [];
+  const rows = found.flatMap((place) => {
+    const known =
+      stored.find(({ osmId }) => osmId === place.osmId) ??
+      stored.find((each) => isSamePlace(each, place));
+    if (known ? seen.includes(known) : seen.some((each) => isSamePlace(each, place))) return [];
+    seen.push(place, known ?? place);
+    return [writeFields(PLACE_LAYOUT, known ? rowForKnown(known, place) : place)];
+  });
+  return Buffer.from(toCsv(PLACE_COLUMNS, rows));
+}

@@ -1,0 +1,125 @@
+import { ApiError } from '@pizza/core/api/api-error';
+import type { LogEntry, Verdict } from '@pizza/core/api/moderation';
+import type { Insertable } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import { conflict, notFound } from '../http/refusals';
+import { countOpenReports, lockRating } from './reports';
+
+// Each function takes a transaction, so that an action and its log entry stand or fall together.
+
+interface Logged {
+  logId: number;
+}
+
+function log(trx: Db, entry: Insertable<Tables['moderationLog']>): Promise<Logged> {
+  return trx
+    .insertInto('moderationLog')
+    .values(entry)
+    .returning('id as logId')
+    .executeTakeFirstOrThrow();
+}
+
+/** For an action with nothing left to do: a repeat gets the first one's entry, a clash gets 409. */
+async function alreadyDone(
+  trx: Db,
+  action: LogEntry['action'],
+  subject: { ratingId: string } | { memberId: string; action: 'suspend' },
+): Promise<Logged> {
+  const last = await trx
+    .selectFrom('moderationLog')
+    .select(['id', 'action'])
+    .where((eb) => eb.and(subject))
+    .where('undoneAt', 'is', null)
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  if (last?.action !== action) throw conflict('Another curator has already dealt with this.');
+  return { logId: last.id };
+}
+
+export async function judgeRating(
+  trx: Db,
+  curatorId: string,
+  ratingId: string,
+  verdict: Verdict,
+): Promise<Logged> {
+  const { authorId, placeId, status } = await lockRating(trx, ratingId);
+  if (
+    status === 'hidden' ||
+    (verdict === 'dismiss' && (await countOpenReports(trx, ratingId)) === 0)
+  ) {
+    return alreadyDone(trx, verdict, { ratingId });
+  }
+
+  const logged = await log(trx, {
+    action: verdict,
+    curatorId,
+    memberId: authorId,
+    ratingId,
+    placeId,
+  });
+  await trx
+    .updateTable('reports')
+    .set({ state: verdict === 'hide' ? 'actioned' : 'dismissed', closedBy: logged.logId })
+    .where('ratingId', '=', ratingId)
+    .where('state', '=', 'open')
+    .execute();
+  if (verdict === 'hide') {
+    await trx.updateTable('ratings').set({ status: 'hidden' }).where('id', '=', ratingId).execute();
+  }
+  return logged;
+}
+
+export async function suspendMember(trx: Db, curatorId: string, memberId: string): Promise<Logged> {
+  const { isCurator, isSuspended } = await trx
+    .selectFrom('members')
+    .select(['isCurator', 'isSuspended'])
+    .where('id', '=', memberId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('member'));
+  if (isCurator) throw new ApiError(400, 'A curator cannot be suspended. Revoke the role first.');
+  if (isSuspended) return alreadyDone(trx, 'suspend', { memberId, action: 'suspend' });
+
+  await trx.updateTable('members').set({ isSuspended: true }).where('id', '=', memberId).execute();
+  return log(trx, { action: 'suspend', curatorId, memberId });
+}
+
+export async function undoAction(
+  trx: Db,
+  curatorId: string,
+  logId: number,
+  now: Date,
+): Promise<void> {
+  const { action, memberId, ratingId, undoneAt } = await trx
+    .selectFrom('moderationLog')
+    .select(['action', 'memberId', 'ratingId', 'undoneAt'])
+    .where('id', '=', logId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('action'));
+  if (undoneAt) return;
+
+  if (action === 'suspend') {
+    await trx
+      .updateTable('members')
+      .set({ isSuspended: false })
+      .where('id', '=', memberId)
+      .execute();
+  }
+  if (action === 'hide') {
+    await trx
+      .updateTable('ratings')
+      .set({ status: 'visible' })
+      .where('id', '=', ratingId)
+      .execute();
+  }
+  await trx
+    .updateTable('reports')
+    .set({ state: 'open', closedBy: null })
+    .where('closedBy', '=', logId)
+    .execute();
+  await trx
+    .updateTable('moderationLog')
+    .set({ undoneAt: now, undoneBy: curatorId })
+    .where('id', '=', logId)
+    .execute();
+}

@@ -1,0 +1,35 @@
+import { errorCode, isDatabaseUnavailable } from './db/errors';
+
+/** A failure that whoever runs the program can mend. Its message is one sentence that says how. */
+export class OperatorError extends Error {}
+
+const WRONG_PASSWORD =
+  'PostgreSQL refused the user name or password: correct them in DATABASE_URL.';
+
+const ADVICE: Record<string, string> = {
+  '28000': WRONG_PASSWORD,
+  '28P01': WRONG_PASSWORD,
+  '3D000': 'The database that DATABASE_URL names does not exist: create it with `createdb`.',
+  '42501':
+    'The user in DATABASE_URL may not create what the app needs: grant it CREATE and CREATEDB.',
+  EADDRINUSE: 'The port is in use: stop the program that holds it, or set PORT to another.',
+  EADDRNOTAVAIL: 'HOST is not an address of this machine: set it to 127.0.0.1 or 0.0.0.0.',
+  ERR_INVALID_URL: 'DATABASE_URL is not a valid address: percent-encode any # / ? in its password.',
+};
+
+function adviceFor(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  if (error instanceof OperatorError) return error.message;
+  if (error.message.startsWith('SASL')) return WRONG_PASSWORD;
+  return isDatabaseUnavailable(error)
+    ? 'Cannot reach PostgreSQL: start it, or set DATABASE_URL to where it runs.'
+    : ADVICE[errorCode(error)];
+}
+
+/** Runs a command. A failure with a known cure prints the cure, and any other prints in full. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(adviceFor(error) ?? error);
+    process.exit(1);
+  });
+}
