@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
+import { APP_NAME } from '@pizza/core/words';
 import type { FastifyPluginAsync } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -41,7 +42,7 @@ export function apiOf(services: Services, sheetWorker: SheetWorker): FastifyPlug
       transform: jsonSchemaTransform,
       openapi: {
         openapi: '3.1.0',
-        info: { title: 'Fairfax Pizza Prices', version: '1' },
+        info: { title: APP_NAME, version: '1' },
         components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
       },
     });

@@ -4,6 +4,7 @@ import { keyedHash } from './accounts/keyed-hash';
 import { createPasswords } from './accounts/passwords';
 import { apiOf } from './api';
 import { scheduleHousekeeping } from './housekeeping';
+import { serveAppLinks } from './http/app-links';
 import { handleError } from './http/error-handler';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { notFound } from './http/refusals';
@@ -56,6 +57,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
     await pool.query('select 1');
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
+  serveAppLinks(server, settings);
   await server.register(apiOf(services, sheetWorker), { prefix: API_PREFIX });
   if (parts.webApp) await server.register(parts.webApp);
   return server;

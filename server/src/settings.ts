@@ -64,6 +64,9 @@ const settingsSchema = z.object({
       .transform(readTrustedProxies)
       .refine(areProxies, 'the number of proxies in front of the server, or their addresses'),
   ),
+  APP_ID: setting(z.string().optional()),
+  APPLE_TEAM_ID: setting(z.string().optional()),
+  ANDROID_CERT_SHA256: setting(z.string().optional()),
   OVERLOAD_DELAY_MS: setting(z.coerce.number('milliseconds, like 1000').min(0).default(1_000)),
   MAP_TILE_URL: outsideService('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   GEOCODER_URL: outsideService('https://geocoding.geo.census.gov'),

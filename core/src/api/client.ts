@@ -21,7 +21,7 @@ interface CallOptions {
   headers?: Record<string, string>;
 }
 
-type Arguments<Name extends EndpointName> = keyof RequestOf<Name> extends never
+export type Arguments<Name extends EndpointName> = keyof RequestOf<Name> extends never
   ? [request?: CallOptions]
   : [request: RequestOf<Name> & CallOptions];
 

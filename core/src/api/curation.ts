@@ -48,6 +48,16 @@ const recheckSchema = z.object({
 });
 export type Recheck = z.infer<typeof recheckSchema>;
 
+const workspaceSchema = z.object({
+  place: curatedPlaceSchema,
+  prices: z.array(curatedPriceSchema),
+  sizeNames: z.array(sizeNameSchema),
+  branches: z.array(curatedPlaceSchema.pick({ id: true, address: true })),
+  chainRevision: revision,
+  checks: z.array(openCheckSchema),
+});
+export type Workspace = z.infer<typeof workspaceSchema>;
+
 const taxRate = placeFieldsSchema.shape.taxBasisPoints.unwrap();
 export const taxRatesSchema = z.object({
   preparedBasisPoints: taxRate,
@@ -79,14 +89,7 @@ export const curationEndpoints = {
     summary: 'All that a curator needs to work on a place',
     access: 'curator',
     params: placeParams,
-    reply: z.object({
-      place: curatedPlaceSchema,
-      prices: z.array(curatedPriceSchema),
-      sizeNames: z.array(sizeNameSchema),
-      branches: z.array(curatedPlaceSchema.pick({ id: true, address: true })),
-      chainRevision: revision,
-      checks: z.array(openCheckSchema),
-    }),
+    reply: workspaceSchema,
   },
   'PUT /curator/places/:id': {
     summary: 'Edit or deactivate a place',

@@ -26,3 +26,7 @@ export function formatMoment(epochMs: number, now: number): string {
   const isToday = countyDay(epochMs) === countyDay(now);
   return countyTime(epochMs).toFormat(isToday ? 'h:mm a' : 'LLL d, h:mm a');
 }
+
+export function startOfCountyDay(day: string): number {
+  return DateTime.fromISO(day, { zone: COUNTY_ZONE }).toMillis();
+}

@@ -16,3 +16,8 @@ export function taxBasisPoints(entry: PriceEntry, rates: TaxRates): number {
   const countyRate = isHot(entry) ? rates.preparedBasisPoints : rates.groceryBasisPoints;
   return entry.place.taxBasisPoints ?? countyRate;
 }
+
+/** "9.75%", as a form field or a file holds it. */
+export function plainPercent(basisPoints: number): string {
+  return `${basisPoints / 100}%`;
+}

@@ -1,5 +1,5 @@
-import type { InputOf, ReplyOf } from '@pizza/core/api/contract';
-import type { CuratedPlace } from '@pizza/core/api/curation';
+import type { InputOf } from '@pizza/core/api/contract';
+import type { CuratedPlace, Workspace } from '@pizza/core/api/curation';
 import type { PlaceFields } from '@pizza/core/places/place-schema';
 import { sql } from 'kysely';
 import { PLACE_FIELDS } from '../catalog/columns';
@@ -58,10 +58,7 @@ export async function requireBranches(db: Db, placeId: string, branchIds: string
   }
 }
 
-export async function placeWorkspace(
-  db: Db,
-  id: string,
-): Promise<ReplyOf<'GET /curator/places/:id'>> {
+export async function placeWorkspace(db: Db, id: string): Promise<Workspace> {
   const place = await curatedPlace(db, id);
   const [prices, branches, items, checks] = await Promise.all([
     storedPricesAt(db, [id]),

@@ -6,6 +6,7 @@ import {
 } from '@pizza/core/imports/read-values';
 import { PLACE_TYPES } from '@pizza/core/places/place';
 import { placeFieldsSchema } from '@pizza/core/places/place-schema';
+import { plainPercent } from '@pizza/core/value/tax';
 import * as z from 'zod';
 import { dollarsCell, required, textCell, type Layout } from './sheet/layout';
 
@@ -32,7 +33,7 @@ export const PLACE_LAYOUT: Layout<FiledPlace> = {
   taxBasisPoints: {
     column: 'tax_percent',
     read: readPercent,
-    write: (points) => `${points / 100}%`,
+    write: plainPercent,
   },
   deliveryFeeCents: dollarsCell('delivery_fee'),
   deliveryMinimumCents: dollarsCell('delivery_minimum'),

@@ -1,0 +1,68 @@
+import { mayAccess, type Access } from '@pizza/core/accounts/access';
+import type { Member } from '@pizza/core/accounts/account-schema';
+import { NOT_ALLOWED } from '@pizza/core/api/api-error';
+import { Suspense, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { lazyScreen } from '../navigation/lazy-screen';
+import { NotLoaded } from '../runtime/loaded';
+import { EmptyState, Loading } from '../ui/empty-state';
+import { useMember } from './use-member';
+
+const SignInFlow = lazyScreen('SignInFlow');
+
+export const SUSPENDED = 'A curator has suspended this account. You can browse, but not post.';
+
+function Barrier({
+  member,
+  wasAdmitted,
+}: {
+  member: Member | null;
+  wasAdmitted: boolean;
+}): ReactNode {
+  if (member?.nickname) {
+    return (
+      <EmptyState
+        icon="block"
+        title={NOT_ALLOWED}
+        advice={member.isSuspended ? SUSPENDED : 'Only curators can open this.'}
+      />
+    );
+  }
+  return (
+    <Suspense fallback={<Loading />}>
+      <SignInFlow
+        reason={
+          wasAdmitted
+            ? 'Your session has ended. Sign in again, and carry on where you were.'
+            : 'Sign in to continue.'
+        }
+      />
+    </Suspense>
+  );
+}
+
+/**
+ * Shows a screen to those who may see it. If their session ends, the screen waits out of sight
+ * while they sign in again, so that nothing half-written is lost. Another member starts afresh.
+ */
+export function Gate({ access, children }: { access: Access; children: ReactNode }): ReactNode {
+  const query = useMember();
+  const member = query.data;
+  const [admittedId, setAdmittedId] = useState<string | null>(null);
+  if (member === undefined) return <NotLoaded query={query} />;
+
+  const isAdmitted = mayAccess(member, access);
+  if (member && isAdmitted && member.id !== admittedId) setAdmittedId(member.id);
+  return (
+    <>
+      {admittedId && (
+        <View key={admittedId} style={isAdmitted ? styles.shown : styles.waiting}>
+          {children}
+        </View>
+      )}
+      {!isAdmitted && <Barrier member={member} wasAdmitted={admittedId !== null} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, waiting: { display: 'none' } });

@@ -1,0 +1,21 @@
+import { notePrices, priceDrops, type PriceDrop } from '@pizza/core/favorites';
+import { useEffect, useMemo } from 'react';
+import { useCatalog } from '../catalog/catalog-provider';
+import { usePreference, useRuntime } from '../runtime/runtime';
+
+export function usePriceDrops(): PriceDrop[] {
+  const catalog = useCatalog();
+  const [favorites] = usePreference('favorites');
+  return useMemo(() => (catalog ? priceDrops(favorites, catalog) : []), [favorites, catalog]);
+}
+
+/** Notes what favorites cost whenever they or the catalog change, so that a later drop shows. */
+export function useWatchFavorites(): void {
+  const { preferences } = useRuntime();
+  const catalog = useCatalog();
+  const [{ placeIds, priceIds }] = usePreference('favorites');
+  useEffect(() => {
+    if (catalog)
+      preferences.setState(({ favorites }) => ({ favorites: notePrices(favorites, catalog) }));
+  }, [preferences, catalog, placeIds, priceIds]);
+}

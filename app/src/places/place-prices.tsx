@@ -1,0 +1,79 @@
+import type { Menu } from '@pizza/core/catalog/catalog';
+import { freshnessOf, isDoubtful } from '@pizza/core/prices/freshness';
+import { PRICES_MAY_CHANGE, type PriceEntry } from '@pizza/core/prices/price-entry';
+import { matchesSearch } from '@pizza/core/search';
+import { useState, type ReactNode } from 'react';
+import { useOpenAsScout } from '../account/use-member';
+import { useStack } from '../navigation/routes';
+import { PriceRow } from '../prices/price-row';
+import { useNow } from '../runtime/clock';
+import { Button } from '../ui/button';
+import { SearchField } from '../ui/field';
+import { RuledPanel, Section } from '../ui/layout';
+import { ShowMore } from '../ui/show-more';
+import { Text } from '../ui/text';
+import { WebLinkButton } from './link-buttons';
+
+const FIRST_SHOWN = 6;
+const LONG_MENU = 15;
+
+function MenuRow({ entry }: { entry: PriceEntry }): ReactNode {
+  const stack = useStack();
+  return (
+    <PriceRow entry={entry} onPress={() => stack.navigate('Price', { id: String(entry.id) })} />
+  );
+}
+
+/** The price that was tapped to get here, which could otherwise be far down a long menu. */
+export function PickedPrice({ menu, id }: { menu: Menu; id: string | undefined }): ReactNode {
+  const entry = menu.prices.find((each) => String(each.id) === id);
+  if (!entry || menu.prices.length <= FIRST_SHOWN) return null;
+  return (
+    <Section title="Your pick">
+      <RuledPanel>
+        <MenuRow entry={entry} />
+      </RuledPanel>
+    </Section>
+  );
+}
+
+export function PlacePrices({ menu: { place, prices } }: { menu: Menu }): ReactNode {
+  const now = useNow();
+  const openAsScout = useOpenAsScout();
+  const [search, setSearch] = useState('');
+  const doubt = ({ refreshedAt }: PriceEntry): number =>
+    Number(isDoubtful(freshnessOf(refreshedAt, now)));
+  const shown = prices
+    .filter(({ item, size }) => !search || matchesSearch(`${item.name} ${size.label}`, search))
+    .sort((a, b) => a.priceCents - b.priceCents || doubt(a) - doubt(b));
+
+  return (
+    <Section
+      title="Prices"
+      action={<WebLinkButton variant="quiet" label="Menu" url={place.menuSourceUrl} />}
+    >
+      {prices.length > LONG_MENU && (
+        <SearchField
+          label={`Search ${prices.length} prices`}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <ShowMore items={shown} first={FIRST_SHOWN}>
+        {(entry) => <MenuRow key={entry.id} entry={entry} />}
+      </ShowMore>
+      <Text variant="small" tone="muted">
+        {shown.length > 0
+          ? PRICES_MAY_CHANGE
+          : search
+            ? 'Nothing here matches that.'
+            : 'No prices yet for this place.'}
+      </Text>
+      <Button
+        icon="add"
+        label="Suggest a missing item"
+        onPress={() => openAsScout('SuggestItem', place.id)}
+      />
+    </Section>
+  );
+}

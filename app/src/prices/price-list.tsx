@@ -1,0 +1,113 @@
+import type { PriceEntry } from '@pizza/core/prices/price-entry';
+import type { IndexedPrice } from '@pizza/core/prices/price-index';
+import type { PriceList as Listing } from '@pizza/core/prices/price-list';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, View } from 'react-native';
+import { useStack } from '../navigation/routes';
+import { PlaceRow } from '../places/place-row';
+import { useQualityAverages } from '../ratings/use-ratings';
+import { useRefreshControl } from '../runtime/use-refresh-control';
+import { space, themed } from '../ui/theme';
+import { PlaceLine } from './place-line';
+import { PriceRow } from './price-row';
+
+interface FoldProps {
+  entry: PriceEntry;
+  branchCount: number;
+  /** The same price at each branch, nearest first, while the row is open. */
+  branches: PriceEntry[] | null;
+  averages: Partial<Record<string, number>>;
+  onToggle: (id: number) => void;
+}
+
+const Fold = memo(function Fold({
+  entry,
+  branchCount,
+  branches,
+  averages,
+  onToggle,
+}: FoldProps): ReactNode {
+  const styles = useStyles();
+  const stack = useStack();
+  const isFolded = branchCount > 1;
+  const openPlace = ({ id, place }: PriceEntry): void =>
+    stack.navigate('Place', { id: place.id, price: String(id) });
+  return (
+    <View style={styles.fold}>
+      <PriceRow
+        entry={entry}
+        aria-expanded={isFolded ? branches !== null : undefined}
+        onPress={() => (isFolded ? onToggle(entry.id) : openPlace(entry))}
+      >
+        <PlaceLine place={entry.place} quality={averages[entry.place.id]} branches={branchCount} />
+      </PriceRow>
+      {branches?.map((branch) => (
+        <PlaceRow
+          key={branch.id}
+          place={branch.place}
+          quality={averages[branch.place.id]}
+          style={styles.branch}
+          onPress={() => openPlace(branch)}
+        />
+      ))}
+    </View>
+  );
+});
+
+interface Props {
+  listing: Listing;
+  /** The list returns to its top when this changes, and keeps its place through any other change. */
+  question: string;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function PriceList({ listing, question, header, empty }: Props): ReactNode {
+  const list = useRef<FlatList<IndexedPrice>>(null);
+  const averages = useQualityAverages();
+  const [openId, setOpenId] = useState<number | null>(null);
+  const toggle = useCallback((id: number) => setOpenId((open) => (open === id ? null : id)), []);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  const { rows, matches, branchCounts } = listing;
+  const branchesOf = (fold: number): PriceEntry[] =>
+    matches.filter((match) => match.fold === fold).map(({ entry }) => entry);
+  return (
+    <FlatList
+      ref={list}
+      testID="price-list"
+      data={rows}
+      // Keyed by position, a row is rewritten on each key that is typed, not torn down and rebuilt.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item: { entry, fold } }) => (
+        <Fold
+          entry={entry}
+          branchCount={branchCounts[fold]}
+          branches={entry.id === openId && branchCounts[fold] > 1 ? branchesOf(fold) : null}
+          averages={averages}
+          onToggle={toggle}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      refreshControl={useRefreshControl()}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  fold: { borderBottomWidth: 1, borderColor: colors.line },
+  branch: { paddingLeft: space.xl, backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Screen } from '../ui/screen';
+import { ShowMore } from '../ui/show-more';
+import { Loaded } from './loaded';
+import { useRefreshControl } from './use-refresh-control';
+
+interface Props<Item> {
+  query: UseQueryResult<Item[]>;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactNode;
+  children: (item: Item) => ReactNode;
+}
+
+/** A screen that is one list from the server, with its loading, empty and error states. */
+export function ListScreen<Item>({
+  query,
+  header,
+  footer,
+  empty,
+  children,
+}: Props<Item>): ReactNode {
+  return (
+    <Screen footer={footer} refreshControl={useRefreshControl()}>
+      {header}
+      <Loaded query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            empty
+          ) : (
+            <ShowMore items={items} first={30}>
+              {children}
+            </ShowMore>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
