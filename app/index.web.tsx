@@ -9,6 +9,6 @@ import { webPlatform } from './src/platform/web/web-platform';
 for (const [family, uri] of Object.entries(FONTS)) {
   loadAsync(family, { uri, display: FontDisplay.SWAP }).catch(() => {});
 }
-followReleases().catch(() => {});
+if (!__DEV__) followReleases().catch(() => {});
 
 registerRootComponent(() => <App platform={webPlatform} />);

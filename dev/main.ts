@@ -75,8 +75,11 @@ runCommand(async () => {
       void (await web.register(proxy, {
         upstream: `http://localhost:${bundlerPort}`,
         websocket: true,
+        disableRequestLogging: true,
       })),
   });
+  // So that the printed codes are not lost among routine lines.
+  server.log.level = 'warn';
   await server.listen({ host: settings.HOST, port: settings.PORT });
   await startBundler(bundlerPort, url);
 

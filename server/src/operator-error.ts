@@ -26,10 +26,12 @@ function adviceFor(error: unknown): string | undefined {
     : ADVICE[errorCode(error)];
 }
 
-/** Runs a command. A failure with a known cure prints the cure, and any other prints in full. */
+/** A failure with a known cure prints the cure, and any other prints in full. */
+export function exitWith(error: unknown): never {
+  console.error(adviceFor(error) ?? error);
+  process.exit(1);
+}
+
 export function runCommand(command: () => Promise<void>): void {
-  command().catch((error: unknown) => {
-    console.error(adviceFor(error) ?? error);
-    process.exit(1);
-  });
+  command().catch(exitWith);
 }

@@ -1,5 +1,5 @@
 import { API_PREFIX } from '@pizza/core/api/endpoint';
-import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import { keyedHash } from './accounts/keyed-hash';
 import { createPasswords } from './accounts/passwords';
 import { apiOf } from './api';
@@ -24,7 +24,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   const proxies = settings.TRUST_PROXY;
   const server = Fastify({
     logger: loggerOptions(parts.logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: typeof proxies === 'number' ? (_address, hop) => hop < proxies : proxies,
     // Long enough to upload the largest sheet over a slow line.
     requestTimeout: 120_000,

@@ -1,0 +1,27 @@
+import { OperatorError } from '@pizza/server/operator-error';
+import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The system's Chromium, which can reach nothing but loopback, from a page or from a service worker. */
+export function launchChromium(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new OperatorError('Install Chromium, or set CHROMIUM_PATH to it.');
+  return chromium.launch({
+    executablePath,
+    args: [
+      '--no-proxy-server',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
+  });
+}
+
+/** Whatever can be pressed and has this accessible name. */
+export function control(page: Page, name: string | RegExp): Locator {
+  return (['button', 'tab', 'radio', 'checkbox', 'switch'] as const)
+    .map((role) => page.getByRole(role, { name, exact: true }))
+    .reduce((any, next) => any.or(next));
+}

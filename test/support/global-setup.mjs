@@ -1,0 +1,3 @@
+import { host } from './load-host.mjs';
+
+export default () => host().createTemplate();
