@@ -23,6 +23,15 @@ export interface ProductionServer {
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
+class FailedStart extends Error {
+  constructor(
+    output: string,
+    readonly exitCode: number | null,
+  ) {
+    super(output);
+  }
+}
+
 /** Runs the built server as `npm start` does. If it exits instead, rejects with what it printed. */
 export async function startProduction(settings: Record<string, string>): Promise<ProductionServer> {
   const env = { ...LOCAL_SETTINGS, PORT: String(await freePort()), ...settings };
@@ -40,7 +49,7 @@ export async function startProduction(settings: Record<string, string>): Promise
         if (text.includes('Listening')) resolve();
       });
     }
-    void closed.then(() => reject(new Error(output.trim())));
+    void closed.then(() => reject(new FailedStart(output.trim(), child.exitCode)));
   });
 
   return {

@@ -17,13 +17,29 @@ const ADVICE: Record<string, string> = {
   ERR_INVALID_URL: 'DATABASE_URL is not a valid address: percent-encode any # / ? in its password.',
 };
 
+// For failures that have no code, or one that says too little.
+const ADVICE_BY_MESSAGE: [RegExp, string][] = [
+  [/^SASL/, WRONG_PASSWORD],
+  [/^listen EACCES/, 'This user may not listen on the port: set PORT to 1024 or above.'],
+  [
+    /SSL connection|certificate/,
+    'Cannot secure the connection to PostgreSQL: check sslmode and sslrootcert in DATABASE_URL.',
+  ],
+  [
+    /previously executed migration \S+ is missing/,
+    'A newer release has migrated this database: run that release, or restore a backup.',
+  ],
+];
+
 function adviceFor(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   if (error instanceof OperatorError) return error.message;
-  if (error.message.startsWith('SASL')) return WRONG_PASSWORD;
-  return isDatabaseUnavailable(error)
-    ? 'Cannot reach PostgreSQL: start it, or set DATABASE_URL to where it runs.'
-    : ADVICE[errorCode(error)];
+  if (isDatabaseUnavailable(error)) {
+    return 'Cannot reach PostgreSQL: start it, or set DATABASE_URL to where it runs.';
+  }
+  return (
+    ADVICE[errorCode(error)] ?? ADVICE_BY_MESSAGE.find(([sign]) => sign.test(error.message))?.[1]
+  );
 }
 
 /** A failure with a known cure prints the cure, and any other prints in full. */

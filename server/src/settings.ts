@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { config as loadDotEnv } from 'dotenv';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
@@ -32,18 +33,22 @@ function readTrustedProxies(text: string): number | string[] {
   return /^\d+$/.test(text) ? Number(text) : text.split(',').map((address) => address.trim());
 }
 
-function areProxies(proxies: number | string[]): boolean {
-  const isProxy = (address: string): boolean =>
-    address === 'loopback' || ipaddr.isValid(address) || ipaddr.isValidCIDR(address);
-  return typeof proxies === 'number' || proxies.every(isProxy);
+function isProxy(address: string): boolean {
+  const isRange = ipaddr.isValidCIDR(address) && !address.endsWith('/0');
+  return address === 'loopback' || ipaddr.isValid(address) || isRange;
 }
+
+const areProxies = (proxies: number | string[]): boolean =>
+  typeof proxies === 'number' || proxies.every(isProxy);
+
+const isHost = (host: string): boolean => host === 'localhost' || isIP(host) !== 0;
 
 // Each message finishes the sentence "Set NAME to …".
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string('your PostgreSQL database, like postgres://user:password@localhost/pizza')
     .regex(/^postgres(ql)?:\/\//),
-  HOST: setting(z.string().default('127.0.0.1')),
+  HOST: setting(z.string().refine(isHost, 'an IP address, like 0.0.0.0').default('127.0.0.1')),
   PORT: setting(z.coerce.number('a port number, like 3000').int().min(0).max(65_535).default(3000)),
   PUBLIC_URL: z
     .string('the address that people open, like https://pizza.example.com')
@@ -51,7 +56,13 @@ const settingsSchema = z.object({
     .transform((address) => new URL(address).origin),
   APP_SECRET: z.string('32 or more random characters, as from `openssl rand -hex 32`').min(32),
   SMTP_URL: setting(
-    z.url({ protocol: /^smtps?$/, error: 'a mail server, like smtps://user:pass@host' }).optional(),
+    z
+      .url({
+        protocol: /^smtps?$/,
+        hostname: /./,
+        error: 'a mail server, like smtps://user:pass@host',
+      })
+      .optional(),
   ),
   MAIL_FROM: setting(z.string().includes('@', { error: 'the address that sends mail' }).optional()),
   CONTACT_EMAIL: setting(
@@ -67,6 +78,10 @@ const settingsSchema = z.object({
   APP_ID: setting(z.string().optional()),
   APPLE_TEAM_ID: setting(z.string().optional()),
   ANDROID_CERT_SHA256: setting(z.string().optional()),
+  // Also bounds how long the server takes to recover from a network that lost its connections.
+  QUERY_TIMEOUT_MS: setting(
+    z.coerce.number('milliseconds, like 3000').int().min(1).max(600_000).default(3_000),
+  ),
   OVERLOAD_DELAY_MS: setting(z.coerce.number('milliseconds, like 1000').min(0).default(1_000)),
   MAP_TILE_URL: outsideService('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   GEOCODER_URL: outsideService('https://geocoding.geo.census.gov'),

@@ -1,7 +1,7 @@
-import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { dropSilentConnections } from './silent-connections';
 import type { Tables } from './tables';
 
 /** The query builder, or a transaction of it. */
@@ -13,11 +13,12 @@ export interface Database {
   pool: pg.Pool;
 }
 
-/** How long one statement may take. A request's must end before the app gives up on it. */
-export const TIMEOUTS = { request: 8_000, bulk: 600_000 };
-
+const LONG_JOB_MS = 600_000;
 const CONNECT_TIMEOUT_MS = 3_000;
-const IDLE_MS = 10_000;
+const PROBE_AFTER_MS = 5_000;
+
+// Leaves PostgreSQL the time to report a timeout itself, which keeps the connection.
+const SILENCE_PER_TIMEOUT = 4 / 3;
 
 const types = new pg.TypeOverrides();
 // A date is a day on the county's calendar, and a Date would move it into the server's zone.
@@ -25,7 +26,8 @@ types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 // Counts and revisions stay far below 2^53.
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openDatabase(url: string, timeoutMs = TIMEOUTS.request): Database {
+/** No statement, and no pause within a transaction, may take longer than `timeoutMs`. */
+export function openDatabase(url: string, timeoutMs = LONG_JOB_MS): Database {
   // pg falls back on $USER, which services and containers often lack.
   if (!url.includes('@')) pg.defaults.user ??= userInfo().username;
   const pool = new pg.Pool({
@@ -34,13 +36,11 @@ export function openDatabase(url: string, timeoutMs = TIMEOUTS.request): Databas
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_MS,
-    // PostgreSQL cannot time a statement out for us once the network has gone silent.
-    stream: () => {
-      const socket = new Socket();
-      return socket.setTimeout(Math.max(timeoutMs, IDLE_MS) + 1_000, () => socket.destroy());
-    },
+    // A long job learns from TCP's probes that the other end is gone, well before its timeout.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
   });
+  dropSilentConnections(pool, timeoutMs * SILENCE_PER_TIMEOUT);
   // A lost connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
 
@@ -56,7 +56,7 @@ export async function withDatabase<Result>(
   url: string,
   work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  const database = openDatabase(url, TIMEOUTS.bulk);
+  const database = openDatabase(url);
   try {
     return await work(database);
   } finally {
