@@ -1,18 +1,13 @@
 import cookie from '@fastify/cookie';
-import swagger from '@fastify/swagger';
-import { APP_NAME } from '@pizza/core/words';
 import type { FastifyPluginAsync } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/account-routes';
 import { signInRoutes } from './accounts/sign-in-routes';
 import { catalogRoutes } from './catalog/routes';
 import { checkRoutes } from './checks/routes';
 import { curationRoutes } from './curation/routes';
 import { guardRoutes } from './http/access';
+import { describeRoutes, FILE_TYPE } from './http/openapi';
 import { shedOverload } from './http/overload';
 import { notFound } from './http/refusals';
 import { routeOn } from './http/route';
@@ -28,7 +23,7 @@ export function apiOf(services: Services, sheetWorker: SheetWorker): FastifyPlug
     api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
     // A form on another site can post text/plain, but neither of the types that remain.
     api.removeContentTypeParser('text/plain');
-    api.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
+    api.addContentTypeParser(FILE_TYPE, { parseAs: 'buffer' }, (_, bytes, done) =>
       done(null, bytes),
     );
     api.addHook('onRequest', (_request, reply, done) => {
@@ -38,14 +33,7 @@ export function apiOf(services: Services, sheetWorker: SheetWorker): FastifyPlug
     });
     await shedOverload(api, services);
     await api.register(cookie);
-    await api.register(swagger, {
-      transform: jsonSchemaTransform,
-      openapi: {
-        openapi: '3.1.0',
-        info: { title: APP_NAME, version: '1' },
-        components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-      },
-    });
+    await describeRoutes(api);
     guardRoutes(api, services);
 
     const route = routeOn(api);

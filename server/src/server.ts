@@ -5,12 +5,15 @@ import { createPasswords } from './accounts/passwords';
 import { apiOf } from './api';
 import { scheduleHousekeeping } from './housekeeping';
 import { serveAppLinks } from './http/app-links';
+import { drainOnClose } from './http/draining';
 import { handleError } from './http/error-handler';
+import { serveHealth } from './http/health';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { notFound } from './http/refusals';
 import { createThrottle } from './http/throttle';
 import { startSheetWorker, type WorkerScript } from './imports/sheet-worker';
 import type { Parts, Services } from './services';
+import type { Settings } from './settings';
 
 export interface ServerParts extends Parts {
   logStream: LogStream;
@@ -18,17 +21,24 @@ export interface ServerParts extends Parts {
   webApp?: FastifyPluginAsync;
 }
 
+function headersOfEveryReply({ PUBLIC_URL }: Settings): Record<string, string> {
+  const httpsOnly = { 'strict-transport-security': 'max-age=31536000; includeSubDomains' };
+  return { 'x-content-type-options': 'nosniff', ...(PUBLIC_URL.startsWith('https:') && httpsOnly) };
+}
+
 /** Builds the server without listening. Closing it leaves the database open for its owner to close. */
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
   const { settings, pool } = parts;
   const proxies = settings.TRUST_PROXY;
+  const headers = headersOfEveryReply(settings);
   const server = Fastify({
     logger: loggerOptions(parts.logStream),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: typeof proxies === 'number' ? (_address, hop) => hop < proxies : proxies,
     // Long enough to upload the largest sheet over a slow line.
     requestTimeout: 120_000,
-    frameworkErrors: handleError,
+    // A malformed address is refused before any hook has run.
+    frameworkErrors: (error, request, reply) => handleError(error, request, reply.headers(headers)),
   });
 
   const hash = keyedHash(settings.APP_SECRET);
@@ -42,21 +52,17 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   const sheetWorker = startSheetWorker(parts.workerScript, settings.DATABASE_URL);
   const stopHousekeeping = scheduleHousekeeping(services);
   server.addHook('onClose', () => Promise.all([stopHousekeeping(), sheetWorker.stop()]));
+  drainOnClose(server);
 
-  const isHttps = settings.PUBLIC_URL.startsWith('https:');
   server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff');
-    if (isHttps) reply.header('strict-transport-security', 'max-age=31536000; includeSubDomains');
+    reply.headers(headers);
     done();
   });
   logRequests(server);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => Promise.reject(notFound('page')));
 
-  server.get('/healthz', async (_request, reply) => {
-    await pool.query('select 1');
-    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
-  });
+  serveHealth(server, pool);
   serveAppLinks(server, settings);
   await server.register(apiOf(services, sheetWorker), { prefix: API_PREFIX });
   if (parts.webApp) await server.register(parts.webApp);

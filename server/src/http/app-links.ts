@@ -20,7 +20,7 @@ export function serveAppLinks(
         target: {
           namespace: 'android_app',
           package_name: APP_ID,
-          sha256_cert_fingerprints: ANDROID_CERT_SHA256.split(','),
+          sha256_cert_fingerprints: ANDROID_CERT_SHA256.split(',').map((each) => each.trim()),
         },
       },
     ]);

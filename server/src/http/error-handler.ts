@@ -39,5 +39,5 @@ export function handleError(
   if (refusal.status === 503) reply.header('retry-after', 2);
   if (refusal instanceof TooManyRequests) reply.header('retry-after', refusal.retryAfterSeconds);
   const problem: Problem = { message: refusal.message, fields: refusal.fields };
-  void reply.code(refusal.status).send(problem);
+  void reply.code(refusal.status).header('cache-control', 'no-store').send(problem);
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '@pizza/core/api/api-error';
 import {
   contract,
   type AccessOf,
@@ -9,6 +10,7 @@ import type { Endpoint } from '@pizza/core/api/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { Viewer } from '../accounts/sessions';
+import { FILE_TYPE } from './openapi';
 
 /** A reply that is JSON already. The busiest routes use it, and tests hold it to their schema. */
 export class RawJson {
@@ -34,19 +36,10 @@ const problemSchema = z
   .object({ message: z.string(), fields: z.record(z.string(), z.string()).optional() })
   .describe('A refusal');
 
-function schemaOf({
-  summary,
-  access,
-  params,
-  query,
-  body,
-  reply,
-  uploadLimit,
-}: Endpoint): FastifySchema {
-  const upload = uploadLimit ? ' The body is the file, as application/octet-stream.' : '';
+function schemaOf({ summary, access, params, query, body, reply }: Endpoint): FastifySchema {
   return {
     summary,
-    description: `Open to any ${access}.${upload}`,
+    description: `Open to any ${access}.`,
     security: access === 'guest' ? [] : [{ token: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
@@ -56,6 +49,11 @@ function schemaOf({
       default: problemSchema,
     },
   };
+}
+
+function fileFrom(body: unknown): Buffer {
+  if (Buffer.isBuffer(body)) return body;
+  throw new ApiError(415, `Send the file as ${FILE_TYPE}.`);
 }
 
 export function routeOn(api: FastifyInstance): Route {
@@ -70,7 +68,7 @@ export function routeOn(api: FastifyInstance): Route {
       bodyLimit: endpoint.uploadLimit,
       async handler(request, reply) {
         const { params, query, body, viewer } = request;
-        const file = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+        const file = endpoint.uploadLimit ? fileFrom(body) : undefined;
         // Fastify has checked each part against the very schemas that Call is derived from.
         const call: unknown = { params, query, body, file, viewer, request, reply };
         const answer: unknown = await handler(call as Call<typeof name>);

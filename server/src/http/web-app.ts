@@ -6,7 +6,9 @@ import { notFound } from './refusals';
 
 /** The host that a tile address such as https://{s}.example.org/{z}/{x}/{y}.png loads from. */
 function tileSource(template: string): string {
-  return template.replace('{s}', '*').split('/').slice(0, 3).join('/');
+  const [scheme, , host] = template.split('/');
+  // A policy takes a wildcard only in place of whole labels at the start of a host.
+  return `${scheme}//${host.replace(/^.*\{s\}[^.]*/, '*')}`;
 }
 
 /** Serves the built web app from a folder. Every screen's address gets the same page. */
@@ -42,11 +44,13 @@ export function webAppFrom(folder: string, { MAP_TILE_URL }: Settings): FastifyP
         const isNamedByContent = /[.-][\da-f]{32}[.@]/.test(file);
         const policy = isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache';
         response.setHeader('cache-control', policy);
+        response.setHeader('vary', 'accept-encoding');
       },
     });
 
     web.get('/*', { schema: { hide: true } }, (request, reply) => {
       const [path] = request.url.split('?');
+      if (path.startsWith('/api/')) throw notFound('endpoint');
       if (path.includes('.')) throw notFound('file');
       return reply.sendFile('index.html');
     });
