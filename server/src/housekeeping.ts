@@ -4,13 +4,14 @@ import type { Parts, Services } from './services';
 
 /** Deletes what has run out. Any number of servers may do this at once. */
 export async function removeExpired({ db, now }: Pick<Parts, 'db' | 'now'>): Promise<void> {
+  const dayAgo = new Date(now().getTime() - DAY_MS);
   await db.deleteFrom('codes').where('expiresAt', '<=', now()).execute();
   await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
   await db.deleteFrom('rateLimits').where('expire', '<=', now().getTime()).execute();
   await db
     .deleteFrom('imports')
     .where('state', 'in', ['draft', 'working'])
-    .where('createdAt', '<', new Date(now().getTime() - DAY_MS))
+    .where((eb) => eb.fn.coalesce('heartbeatAt', 'createdAt'), '<', dayAgo)
     .execute();
 }
 
