@@ -4,40 +4,33 @@ import {
   englishRecommendedTransformers,
   RegExpMatcher,
   TextCensor,
+  type MatchPayload,
 } from 'obscenity';
-
-// Words of the kitchen in which the general list finds something rude.
-const FOOD_WORDS = [
-  'assort',
-  'cockle',
-  'cocktail',
-  'cumberland',
-  'cumin',
-  'cumquat',
-  'fagioli',
-  'fagottini',
-  'negroni',
-  'pissaladi',
-  'rapeseed',
-  'shiitake',
-  'shitake',
-  'spotted dick',
-];
+import { INNOCENT_WORDS } from './innocent-words';
 
 const english = englishDataset.build();
 
 const matcher = new RegExpMatcher({
   ...english,
   ...englishRecommendedTransformers,
-  whitelistedTerms: [...(english.whitelistedTerms ?? []), ...FOOD_WORDS],
+  whitelistedTerms: [...(english.whitelistedTerms ?? []), ...INNOCENT_WORDS],
 });
 
 const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
 
+// The matcher reads digits as the letters that they look like, and so finds words in "$455".
+const NUMBER = /^\W?\d\d/;
+
+function flaggedWordsIn(text: string): MatchPayload[] {
+  return matcher
+    .getAllMatches(text)
+    .filter(({ startIndex, endIndex }) => !NUMBER.test(text.slice(startIndex, endIndex + 1)));
+}
+
 export function hasFlaggedWords(text: string): boolean {
-  return matcher.hasMatch(text);
+  return flaggedWordsIn(text).length > 0;
 }
 
 export function maskFlaggedWords(text: string): string {
-  return censor.applyTo(text, matcher.getAllMatches(text));
+  return censor.applyTo(text, flaggedWordsIn(text));
 }
