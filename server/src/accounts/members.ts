@@ -9,6 +9,9 @@ import { endSessions, type Viewer } from './sessions';
 
 export const MEMBER_FIELDS = memberSchema.keyof().options;
 
+const notCurrentPassword = (): Error =>
+  invalid('currentPassword', 'This is not your current password.');
+
 export async function chooseNickname(
   { db, now }: Services,
   member: Member,
@@ -40,24 +43,51 @@ export async function setPassword(
   await endSessions(trx, memberId, keptTokenHash);
 }
 
+/**
+ * Whether the password is still the one that was checked, which then stays until the transaction
+ * ends. A check is slow, and a reset that lands during one must not be outlived by it.
+ */
+export async function holdPassword(
+  trx: Db,
+  memberId: string,
+  checkedHash: string | null,
+): Promise<boolean> {
+  const stored = await trx
+    .selectFrom('credentials')
+    .select('passwordHash')
+    .where('memberId', '=', memberId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return stored?.passwordHash === checkedHash;
+}
+
 export async function changePassword(
-  { db, passwords }: Services,
+  { db, hash, passwords }: Services,
   viewer: Viewer,
   { currentPassword, password }: { currentPassword: string; password: string },
 ): Promise<void> {
-  refuseGuessablePassword(password);
   const stored = await db
     .selectFrom('credentials')
-    .select('passwordHash')
+    .select(['emailHash', 'passwordHash'])
     .where('memberId', '=', viewer.id)
-    .executeTakeFirst();
-  if (!(await passwords.matches(currentPassword, stored?.passwordHash))) {
-    throw invalid('currentPassword', 'This is not your current password.');
+    .executeTakeFirstOrThrow(notCurrentPassword);
+  // The address is not stored, but a password that is the address has the same hash.
+  const asEmail = password.toLowerCase();
+  refuseGuessablePassword(
+    password,
+    hash('email', asEmail) === stored.emailHash ? asEmail : undefined,
+  );
+
+  if (!(await passwords.matches(currentPassword, stored.passwordHash))) {
+    const isRepeat = await passwords.matches(password, stored.passwordHash);
+    if (isRepeat) return;
+    throw notCurrentPassword();
   }
   const passwordHash = await passwords.hash(password);
-  await db
-    .transaction()
-    .execute((trx) => setPassword(trx, viewer.id, passwordHash, viewer.tokenHash));
+  await db.transaction().execute(async (trx) => {
+    if (!(await holdPassword(trx, viewer.id, stored.passwordHash))) throw notCurrentPassword();
+    await setPassword(trx, viewer.id, passwordHash, viewer.tokenHash);
+  });
 }
 
 /** One transaction. The foreign keys take all that the member wrote, and blank them in all else. */

@@ -2,11 +2,16 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import { ApiError, NOT_ALLOWED } from '@pizza/core/api/api-error';
 import { APP_HEADER } from '@pizza/core/api/client';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { findViewer, SESSION_LIMIT_MS, type Viewer } from './sessions';
+import { findViewer, SESSION_LIMIT_MS, type SessionStore, type Viewer } from './sessions';
 
-function sessionCookie({ PUBLIC_URL }: Settings): {
+type Site = Pick<Settings, 'PUBLIC_URL'>;
+
+export interface SessionServices extends SessionStore {
+  settings: Site;
+}
+
+function sessionCookie({ PUBLIC_URL }: Site): {
   name: string;
   options: CookieSerializeOptions;
 } {
@@ -23,7 +28,7 @@ function mayBeForged({ method, headers }: FastifyRequest): boolean {
 }
 
 /** The session token of a request: a bearer token from a phone or script, or a browser's cookie. */
-export function tokenOf(settings: Settings, request: FastifyRequest): string | undefined {
+export function tokenOf(settings: Site, request: FastifyRequest): string | undefined {
   const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (bearer) return bearer;
   const cookie = request.cookies[sessionCookie(settings).name];
@@ -32,19 +37,19 @@ export function tokenOf(settings: Settings, request: FastifyRequest): string | u
 }
 
 export async function viewerOf(
-  services: Services,
+  services: SessionServices,
   request: FastifyRequest,
 ): Promise<Viewer | null> {
   const token = tokenOf(services.settings, request);
   return token ? findViewer(services, token) : null;
 }
 
-export function setSessionCookie(settings: Settings, reply: FastifyReply, token: string): void {
+export function setSessionCookie(settings: Site, reply: FastifyReply, token: string): void {
   const { name, options } = sessionCookie(settings);
   reply.setCookie(name, token, { ...options, maxAge: SESSION_LIMIT_MS / 1_000 });
 }
 
-export function clearSessionCookie(settings: Settings, reply: FastifyReply): void {
+export function clearSessionCookie(settings: Site, reply: FastifyReply): void {
   const { name, options } = sessionCookie(settings);
   reply.clearCookie(name, options);
 }

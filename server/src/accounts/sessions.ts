@@ -8,6 +8,8 @@ import type { Services } from '../services';
 const IDLE_LIMIT_MS = 30 * DAY_MS;
 export const SESSION_LIMIT_MS = 90 * DAY_MS;
 
+export type SessionStore = Pick<Services, 'db' | 'pool' | 'hash' | 'now'>;
+
 /** The member behind a request, as the database describes them at that moment. */
 export interface Viewer extends Member {
   tokenHash: string;
@@ -40,7 +42,7 @@ export async function startSession(
   return token;
 }
 
-export async function findViewer(services: Services, token: string): Promise<Viewer | null> {
+export async function findViewer(services: SessionStore, token: string): Promise<Viewer | null> {
   const tokenHash = services.hash('token', token);
   const now = services.now();
   const { rows } = await services.pool.query<Member & { startedAt: Date; lastUsedAt: Date }>({

@@ -1,4 +1,3 @@
-import type { Member } from '@pizza/core/accounts/account-schema';
 import type { ReplyOf } from '@pizza/core/api/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Call, Route } from '../http/route';
@@ -7,8 +6,7 @@ import type { Services } from '../services';
 import { sendCode } from './codes';
 import { refuseGuessablePassword } from './passwords';
 import { clearSessionCookie, setSessionCookie, tokenOf } from './session-carrier';
-import { startSession } from './sessions';
-import { proveByCode, proveByPassword } from './sign-in';
+import { proveByCode, proveByPassword, type NewSession } from './sign-in';
 
 type SignIn = 'POST /auth/code-sign-in' | 'POST /auth/password-sign-in';
 
@@ -17,16 +15,15 @@ export function signInRoutes(route: Route, services: Services): void {
 
   async function endCurrentSession(request: FastifyRequest): Promise<void> {
     const token = tokenOf(settings, request);
-    if (token)
-      await db.deleteFrom('sessions').where('tokenHash', '=', hash('token', token)).execute();
+    if (!token) return;
+    await db.deleteFrom('sessions').where('tokenHash', '=', hash('token', token)).execute();
   }
 
-  async function signIn(
-    member: Member,
+  async function handOver(
+    { member, token }: NewSession,
     { body, request, reply }: Call<SignIn>,
   ): Promise<ReplyOf<SignIn>> {
     await endCurrentSession(request);
-    const token = await startSession(services, member.id, body.carrier);
     if (body.carrier === 'token') return { member, token };
     setSessionCookie(settings, reply, token);
     return { member, token: null };
@@ -42,12 +39,12 @@ export function signInRoutes(route: Route, services: Services): void {
 
   route('POST /auth/code-sign-in', async (call) => {
     await throttle.spend('codeTriesFromClient', clientOf(call.request));
-    return signIn(await proveByCode(services, call.body), call);
+    return handOver(await proveByCode(services, call.body, call.body.carrier), call);
   });
 
   route('POST /auth/password-sign-in', async (call) => {
     const attempt = { ...call.body, client: clientOf(call.request) };
-    return signIn(await proveByPassword(services, attempt), call);
+    return handOver(await proveByPassword(services, attempt, call.body.carrier), call);
   });
 
   route('POST /auth/sign-out', async ({ request, reply }) => {

@@ -1,9 +1,8 @@
 import { mayAccess, type Access } from '@pizza/core/accounts/access';
 import { ApiError, NOT_ALLOWED } from '@pizza/core/api/api-error';
 import type { FastifyInstance } from 'fastify';
-import { viewerOf } from '../accounts/session-carrier';
+import { viewerOf, type SessionServices } from '../accounts/session-carrier';
 import type { Viewer } from '../accounts/sessions';
-import type { Services } from '../services';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -16,7 +15,7 @@ declare module 'fastify' {
 }
 
 /** Checks access before a body is read. A route that names no rule is open to nobody. */
-export function guardRoutes(api: FastifyInstance, services: Services): void {
+export function guardRoutes(api: FastifyInstance, services: SessionServices): void {
   api.decorateRequest('viewer', null);
   api.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;

@@ -59,6 +59,12 @@ export interface Throttle {
   forget(db: Db, subject: string): Promise<void>;
 }
 
+function describeWait(seconds: number): string {
+  return seconds > HOUR
+    ? counted(Math.ceil(seconds / HOUR), 'hour')
+    : counted(Math.ceil(seconds / MINUTE), 'minute');
+}
+
 export function createThrottle(pool: Pool, hash: KeyedHash): Throttle {
   const keyOf = (subject: string): string => hash('throttle', subject);
   const limiter = memoize(
@@ -88,8 +94,7 @@ export function createThrottle(pool: Pool, hash: KeyedHash): Throttle {
     async spend(limit, subject) {
       const seconds = await secondsToWait(limit, subject);
       if (seconds === 0) return;
-      const wait = counted(Math.ceil(seconds / MINUTE), 'minute');
-      throw new TooManyRequests(`Too many tries. Try again in ${wait}.`, seconds);
+      throw new TooManyRequests(`Too many tries. Try again in ${describeWait(seconds)}.`, seconds);
     },
     isWithin: async (limit, subject) => (await secondsToWait(limit, subject)) === 0,
     async reset(limit, subject) {
@@ -105,9 +110,12 @@ export function createThrottle(pool: Pool, hash: KeyedHash): Throttle {
   };
 }
 
+// Some proxies forward "203.0.113.9:5000" or "[2001:db8::1]:5000".
+const WITH_PORT = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
+
 /** Who is calling, for throttling. One household holds a whole IPv6 /64, so it counts as one. */
-export function clientOf(request: FastifyRequest): string {
-  if (!ipaddr.isValid(request.ip)) return 'unknown';
-  const address = ipaddr.process(request.ip);
-  return address.toByteArray().slice(0, 8).join('.');
+export function clientOf({ ip = '' }: FastifyRequest): string {
+  const address = ip.replace(WITH_PORT, '$1$2');
+  if (!ipaddr.isValid(address)) return 'unknown';
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }

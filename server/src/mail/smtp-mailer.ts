@@ -1,10 +1,20 @@
-import { APP_NAME } from '@pizza/core/words';
+import { APP_NAME, dotted } from '@pizza/core/words';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 import type { Mailer } from './mailer';
 
 // A stalled mail server must fail well inside the ten seconds that the app waits.
 const TIMEOUT_MS = 4_000;
+
+interface SmtpFailure {
+  code?: string;
+  responseCode?: number;
+}
+
+/** A mail server's own words can quote the recipient or the message, so only its codes go on. */
+function withoutQuotes({ code, responseCode }: SmtpFailure): never {
+  throw new Error(`The mail server failed: ${dotted(code, responseCode?.toString())}`);
+}
 
 export function smtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
@@ -18,7 +28,7 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Maile
   });
   return {
     async send(mail) {
-      await transport.sendMail({ from, ...mail });
+      await transport.sendMail({ from, ...mail }).catch(withoutQuotes);
     },
   };
 }
