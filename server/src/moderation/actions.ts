@@ -7,6 +7,7 @@ import { conflict, notFound } from '../http/refusals';
 import { countOpenReports, lockRating } from './reports';
 
 // Each function takes a transaction, so that an action and its log entry stand or fall together.
+// Each locks the member, then the rating, then the log, as a deletion does, or they would deadlock.
 
 interface Logged {
   logId: number;
@@ -18,6 +19,19 @@ function log(trx: Db, entry: Insertable<Tables['moderationLog']>): Promise<Logge
     .values(entry)
     .returning('id as logId')
     .executeTakeFirstOrThrow();
+}
+
+async function setStatus(trx: Db, id: string | null, status: 'visible' | 'hidden'): Promise<void> {
+  await trx.updateTable('ratings').set({ status }).where('id', '=', id).execute();
+}
+
+async function setSuspended(trx: Db, id: string | null, isSuspended: boolean): Promise<void> {
+  await trx.updateTable('members').set({ isSuspended }).where('id', '=', id).execute();
+}
+
+async function lockAuthor(trx: Db, ratingId: string): Promise<void> {
+  const author = trx.selectFrom('ratings').select('authorId').where('id', '=', ratingId);
+  await trx.selectFrom('members').select('id').where('id', '=', author).forKeyShare().execute();
 }
 
 /** For an action with nothing left to do: a repeat gets the first one's entry, a clash gets 409. */
@@ -43,6 +57,7 @@ export async function judgeRating(
   ratingId: string,
   verdict: Verdict,
 ): Promise<Logged> {
+  await lockAuthor(trx, ratingId);
   const { authorId, placeId, status } = await lockRating(trx, ratingId);
   if (
     status === 'hidden' ||
@@ -64,9 +79,8 @@ export async function judgeRating(
     .where('ratingId', '=', ratingId)
     .where('state', '=', 'open')
     .execute();
-  if (verdict === 'hide') {
-    await trx.updateTable('ratings').set({ status: 'hidden' }).where('id', '=', ratingId).execute();
-  }
+  await trx.deleteFrom('pendingNotices').where('ratingId', '=', ratingId).execute();
+  if (verdict === 'hide') await setStatus(trx, ratingId, 'hidden');
   return logged;
 }
 
@@ -80,7 +94,7 @@ export async function suspendMember(trx: Db, curatorId: string, memberId: string
   if (isCurator) throw new ApiError(400, 'A curator cannot be suspended. Revoke the role first.');
   if (isSuspended) return alreadyDone(trx, 'suspend', { memberId, action: 'suspend' });
 
-  await trx.updateTable('members').set({ isSuspended: true }).where('id', '=', memberId).execute();
+  await setSuspended(trx, memberId, true);
   return log(trx, { action: 'suspend', curatorId, memberId });
 }
 
@@ -90,36 +104,31 @@ export async function undoAction(
   logId: number,
   now: Date,
 ): Promise<void> {
-  const { action, memberId, ratingId, undoneAt } = await trx
+  const { action, memberId, ratingId } = await trx
     .selectFrom('moderationLog')
-    .select(['action', 'memberId', 'ratingId', 'undoneAt'])
+    .select(['action', 'memberId', 'ratingId'])
     .where('id', '=', logId)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('action'));
-  if (undoneAt) return;
+  await trx.selectFrom('members').select('id').where('id', '=', memberId).forKeyShare().execute();
+  await trx
+    .selectFrom('ratings')
+    .select('id')
+    .where('id', '=', ratingId)
+    .forNoKeyUpdate()
+    .execute();
+  const { numUpdatedRows } = await trx
+    .updateTable('moderationLog')
+    .set({ undoneAt: now, undoneBy: curatorId })
+    .where('id', '=', logId)
+    .where('undoneAt', 'is', null)
+    .executeTakeFirst();
+  if (!numUpdatedRows) return;
 
-  if (action === 'suspend') {
-    await trx
-      .updateTable('members')
-      .set({ isSuspended: false })
-      .where('id', '=', memberId)
-      .execute();
-  }
-  if (action === 'hide') {
-    await trx
-      .updateTable('ratings')
-      .set({ status: 'visible' })
-      .where('id', '=', ratingId)
-      .execute();
-  }
   await trx
     .updateTable('reports')
     .set({ state: 'open', closedBy: null })
     .where('closedBy', '=', logId)
     .execute();
-  await trx
-    .updateTable('moderationLog')
-    .set({ undoneAt: now, undoneBy: curatorId })
-    .where('id', '=', logId)
-    .execute();
+  if (action === 'hide') await setStatus(trx, ratingId, 'visible');
+  if (action === 'suspend') await setSuspended(trx, memberId, false);
 }

@@ -1,11 +1,21 @@
 import { MINUTE_MS } from '@pizza/core/county/time';
 import { REPORTS_UNTIL_PENDING } from '@pizza/core/ratings/rating';
-import type { Services } from '../services';
+import type { Parts } from '../services';
+import type { Settings } from '../settings';
+
+interface NoticeParts extends Pick<Parts, 'db' | 'mailer' | 'now'> {
+  settings: Pick<Settings, 'CONTACT_EMAIL' | 'PUBLIC_URL'>;
+}
 
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 /** Tells CONTACT_EMAIL of each rating that has turned pending. The mail quotes no member's words. */
-export async function sendPendingNotices({ db, mailer, settings, now }: Services): Promise<void> {
+export async function sendPendingNotices({
+  db,
+  mailer,
+  settings,
+  now,
+}: NoticeParts): Promise<void> {
   if (!mailer || !settings.CONTACT_EMAIL) return;
   // Putting a notice off claims it: no other server sends it, and it comes round again if we fail.
   const claimed = await db

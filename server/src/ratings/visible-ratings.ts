@@ -69,7 +69,8 @@ unseen as (
 )
 select place_id as id, totals.count - coalesce(unseen.count, 0) as count,
   totals.quality - coalesce(unseen.quality, 0) as quality
-from rating_totals totals left join unseen using (place_id)`;
+from rating_totals totals left join unseen using (place_id)
+where place_id not in (select id from places where not active)`;
 
 interface PageRow extends Scores {
   count: number;

@@ -95,6 +95,7 @@ create table reports (
   unique (rating_id, reporter_id)
 );
 create index on reports (reporter_id);
+create index on reports (rating_id) where state = 'open';
 
 -- Mail that curators are owed. It waits here, so that an outage of the mail server loses none.
 create table pending_notices (
