@@ -30,3 +30,4 @@ export const claimSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Claim = z.infer<typeof claimSchema>;
+export type ClaimOf<Kind extends Claim['kind']> = Extract<Claim, { kind: Kind }>;

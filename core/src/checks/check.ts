@@ -5,6 +5,12 @@ import type { Claim } from './check-schema';
 /** Two scouts must confirm a price within this many days of each other to refresh it. */
 export const CONFIRMATION_DAYS = 7;
 
+/** The source of a price that a curator took on a scout's word. It never says which scout. */
+export const FROM_A_SCOUT = {
+  sourceType: 'curator_entry',
+  sourceNote: 'Reported by a scout',
+} as const;
+
 export const CHECK_OUTCOMES = [
   'open',
   'accepted',

@@ -34,7 +34,8 @@ export async function openChecks(db: Db, placeId?: string): Promise<OpenCheck[]>
   const rows = await selectChecks(db)
     .innerJoin('members', 'members.id', 'memberId')
     .select('nickname')
-    .where((eb) => eb.and({ state: 'open', 'priceChecks.placeId': placeId }))
+    .where('priceChecks.id', 'in', sql<number>`(select id from waiting_checks)`)
+    .where((eb) => eb.and({ 'priceChecks.placeId': placeId }))
     .orderBy('priceChecks.id')
     .limit(QUEUE_LIMIT)
     .execute();

@@ -22,7 +22,7 @@ export async function overview(db: Db, now: Date): Promise<ReplyOf<'GET /curator
       count(*) filter (where vouched_at > ${within(AGING_DAYS)}) as recent,
       (select count(distinct rating_id) from reports join ratings on ratings.id = rating_id
         where state = 'open' and status = 'visible') as reported_ratings,
-      (select count(*) from price_checks where state = 'open') as open_checks
+      (select count(*) from waiting_checks) as open_checks
     from ${shownPrices(now)} shown join places on places.id = place_id and active`.execute(db);
   const [{ total, fresh, recent, ...waiting }] = rows;
   return { freshness: { fresh, aging: recent - fresh, stale: total - recent }, ...waiting };
@@ -30,7 +30,7 @@ export async function overview(db: Db, now: Date): Promise<ReplyOf<'GET /curator
 
 /**
  * Disputed places first, then those longest unchecked. A place is as old as its oldest price, and
- * one that has never had a price or a check is oldest of all.
+ * one that has never had a price or a check is oldest of all. Deactivated places come last.
  */
 export async function recheckQueue(db: Db, now: Date): Promise<PlaceSummary[]> {
   const { rows } = await sql<Omit<PlaceSummary, 'checkedAt'> & { checkedAt: Date | null }>`
@@ -45,9 +45,9 @@ export async function recheckQueue(db: Db, now: Date): Promise<PlaceSummary[]> {
       from ${shownPrices(now)} shown group by place_id
     ) menu on menu.place_id = id
     left join (
-      select place_id, count(*) as checks from price_checks
-      where state = 'open' and price_entry_id is not null group by place_id
+      select place_id, count(*) as checks from waiting_checks
+      where price_entry_id is not null group by place_id
     ) disputed on disputed.place_id = id
-    order by disputes desc, checked_at nulls first, name, address`.execute(db);
+    order by active desc, disputes desc, checked_at nulls first, name, address`.execute(db);
   return rows.map((row) => ({ ...row, checkedAt: row.checkedAt?.toISOString() ?? null }));
 }

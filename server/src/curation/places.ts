@@ -11,6 +11,9 @@ import { ifDuplicate } from '../db/errors';
 import { holds } from '../db/holds';
 import { conflict, editedMeanwhile, invalid, notFound } from '../http/refusals';
 
+export type NewPlace = Pick<PlaceFields, 'name' | 'type' | 'address' | 'lat' | 'lng'> &
+  Partial<PlaceFields>;
+
 const CURATED = ['id', 'active', 'revision', ...PLACE_FIELDS] as const;
 
 const duplicatePlace = (): Error =>
@@ -81,10 +84,7 @@ export async function placeWorkspace(db: Db, id: string): Promise<Workspace> {
   };
 }
 
-export async function addPlace(
-  db: Db,
-  fields: Pick<PlaceFields, 'name' | 'type' | 'address' | 'lat' | 'lng'> & Partial<PlaceFields>,
-): Promise<{ id: string }> {
+export async function addPlace(db: Db, fields: NewPlace): Promise<{ id: string }> {
   const added = await db
     .insertInto('places')
     .values(fields)

@@ -2,7 +2,9 @@ import type { InputOf } from '@pizza/core/api/contract';
 import { FUTURE_DATE, isFuture } from '@pizza/core/prices/freshness';
 import { priceIdentity } from '@pizza/core/prices/price-identity';
 import type { PriceFields } from '@pizza/core/prices/price-schema';
+import { sql } from 'kysely';
 import { storedPricesAt, type StoredPrice } from '../catalog/stored-prices';
+import { settleDisputes } from '../checks/settle-disputes';
 import type { Db } from '../db/database';
 import { ifDuplicate } from '../db/errors';
 import { holds } from '../db/holds';
@@ -40,56 +42,60 @@ export async function findPrice(
   return (await storedPricesAt(db, [placeId])).find((price) => priceIdentity(price) === identity);
 }
 
-/** Adds a price, or brings back a retired one of the same identity with its history. */
+/**
+ * Adds a price at each place, or brings back a retired one of the same identity with its history.
+ * A place that sells the item already keeps its own price, and is left out of the result.
+ */
+function putOnSale(
+  trx: Db,
+  placeIds: string[],
+  createdBy: string,
+  fields: PriceFields,
+): Promise<{ id: number }[]> {
+  return trx
+    .insertInto('priceEntries')
+    .values([...new Set(placeIds)].map((placeId) => ({ ...fields, placeId, createdBy })))
+    .onConflict((clash) =>
+      clash
+        .expression(sql`place_id, price_identity(item_name, category, size_label, deal)`)
+        .doUpdateSet({ ...fields, retiredAt: null })
+        .where('priceEntries.retiredAt', 'is not', null),
+    )
+    .returning('id')
+    .execute();
+}
+
 export async function addPrice(
   trx: Db,
   { placeId, createdBy, now }: { placeId: string; createdBy: string; now: Date },
   fields: PriceFields,
 ): Promise<{ id: number }> {
   refuseFutureDate(fields, now);
-  const added = await trx
-    .insertInto('priceEntries')
-    .values({ ...fields, placeId, createdBy })
-    .onConflict((clash) => clash.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const added = (await putOnSale(trx, [placeId], createdBy, fields)).at(0);
   if (added) return added;
 
   const earlier = await findPrice(trx, placeId, fields);
-  if (!earlier || (!earlier.retiredAt && !holds(earlier, fields))) throw duplicatePrice();
-  if (earlier.retiredAt) {
-    await trx
-      .updateTable('priceEntries')
-      .set({ ...fields, retiredAt: null })
-      .where('id', '=', earlier.id)
-      .execute();
-  }
+  if (!earlier || !holds(earlier, fields)) throw duplicatePrice();
   return earlier;
 }
 
-/** A branch that has the item already keeps its own price. */
 export async function addToBranches(
   trx: Db,
   branchIds: string[],
   createdBy: string,
   fields: PriceFields,
 ): Promise<void> {
-  if (branchIds.length === 0) return;
-  await trx
-    .insertInto('priceEntries')
-    .values(branchIds.map((placeId) => ({ ...fields, placeId, createdBy })))
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  if (branchIds.length > 0) await putOnSale(trx, branchIds, createdBy, fields);
 }
 
 export async function editPrice(
-  db: Db,
+  trx: Db,
   id: number,
   { revision, isRetired, ...fields }: InputOf<'PUT /curator/prices/:id'>['body'],
   now: Date,
 ): Promise<void> {
   refuseFutureDate(fields, now);
-  const edited = await db
+  const edited = await trx
     .updateTable('priceEntries')
     .set({ ...fields, retiredAt: isRetired ? now : null })
     .where('id', '=', id)
@@ -97,8 +103,9 @@ export async function editPrice(
     .returning('id')
     .executeTakeFirst()
     .catch(ifDuplicate(duplicatePrice));
-  if (edited) return;
-  const stored = await storedPrice(db, id);
-  if (!holds(stored, fields) || isRetired !== (stored.retiredAt !== null))
-    throw editedMeanwhile('price');
+  if (edited) return settleDisputes(trx, [id], { declineOthers: false });
+
+  const stored = await storedPrice(trx, id);
+  const isRepeat = holds(stored, fields) && isRetired === (stored.retiredAt !== null);
+  if (!isRepeat) throw editedMeanwhile('price');
 }

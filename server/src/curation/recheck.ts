@@ -1,4 +1,5 @@
 import type { Recheck } from '@pizza/core/api/curation';
+import { FROM_A_SCOUT } from '@pizza/core/checks/check';
 import { groupBy } from '@pizza/core/collections';
 import { priceIdentity } from '@pizza/core/prices/price-identity';
 import { sql } from 'kysely';
@@ -10,6 +11,8 @@ import { requireBranches } from './places';
 
 type Finding = Recheck['prices'][number];
 type Update = Omit<Finding, 'seenCents'>;
+
+const idsOf = (prices: { id: number }[]): number[] => prices.map(({ id }) => id);
 
 const isChange = ({ seenCents, priceCents, isRetired }: Finding): boolean =>
   isRetired || priceCents !== seenCents;
@@ -74,16 +77,16 @@ export async function recheckPlace(
     update price_entries set
       price_cents = found."priceCents",
       refreshed_at = case when found."isRetired" then refreshed_at else ${now} end,
+      source_note = case when found."isRetired" then source_note
+        else nullif(source_note, ${FROM_A_SCOUT.sourceNote}) end,
       retired_at = case when found."isRetired" then coalesce(retired_at, ${now}) end
     from json_to_recordset(${JSON.stringify(updates)})
       as found (id integer, "priceCents" integer, "isRetired" boolean)
     where price_entries.id = found.id`.execute(trx);
 
-  await settleDisputes(
-    trx,
-    updates.map(({ id }) => id),
-    { declineOthers: true },
-  );
+  // The curator was shown this place's disputes only, so a branch's are never declined unseen.
+  await settleDisputes(trx, idsOf(updates), { declineOthers: false });
+  await settleDisputes(trx, idsOf(recheck.prices), { declineOthers: true });
   await trx
     .insertInto('placeChecks')
     .values({ placeId, checkedAt: now })

@@ -13,7 +13,10 @@ export function curationRoutes(route: Route, { db, geocoder, log, now }: Service
   route('GET /curator/places/:id', ({ params }) => placeWorkspace(db, params.id));
   route('POST /curator/places', ({ body }) => addPlace(db, body));
   route('PUT /curator/places/:id', ({ params, body }) => editPlace(db, params.id, body));
-  route('PUT /curator/prices/:id', ({ params, body }) => editPrice(db, params.id, body, now()));
+
+  route('PUT /curator/prices/:id', ({ params, body }) =>
+    db.transaction().execute((trx) => editPrice(trx, params.id, body, now())),
+  );
 
   route('POST /curator/places/:id/prices', ({ viewer, params, body: { branchIds, ...fields } }) =>
     db.transaction().execute(async (trx) => {
@@ -33,7 +36,7 @@ export function curationRoutes(route: Route, { db, geocoder, log, now }: Service
   );
 
   route('PUT /curator/places/:id/size-names', ({ params, body }) =>
-    db.transaction().execute((trx) => setSizeName(trx, params.id, body)),
+    setSizeName(db, params.id, body),
   );
 
   route('PUT /curator/tax-rates', async ({ body: { seen, rates } }) => {

@@ -1,26 +1,42 @@
 import type { InputOf } from '@pizza/core/api/contract';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { invalid } from '../http/refusals';
+import { conflict, editedMeanwhile, invalid } from '../http/refusals';
 import { curatedPlace } from './places';
 
+/** A name must be forgotten before it can mean something else, so that none is replaced unseen. */
 export async function setSizeName(
-  trx: Db,
+  db: Db,
   id: string,
   { name, diameterIn, scope }: InputOf<'PUT /curator/places/:id/size-names'>['body'],
 ): Promise<void> {
-  const place = await curatedPlace(trx, id);
-  if (scope === 'chain' && !place.chainName)
+  const place = await curatedPlace(db, id);
+  if (scope === 'chain' && !place.chainName) {
     throw invalid('scope', 'This place is not in a chain.');
+  }
   const placeId = scope === 'place' ? place.id : null;
   const chainName = scope === 'chain' ? place.chainName : null;
+  const isThisName = sql<boolean>`lower(name) = lower(${name})
+    and (place_id = ${placeId} or lower(chain_name) = lower(${chainName}))`;
 
-  await trx
-    .deleteFrom('sizeNames')
-    .where(sql<boolean>`(place_id = ${placeId} or lower(chain_name) = lower(${chainName}))`)
-    .where(sql<boolean>`lower(name) = lower(${name})`)
+  if (diameterIn === null) {
+    await db.deleteFrom('sizeNames').where(isThisName).execute();
+    return;
+  }
+  await db
+    .insertInto('sizeNames')
+    .values({ placeId, chainName, name, diameterIn })
+    .onConflict((clash) => clash.doNothing())
     .execute();
-  if (diameterIn !== null) {
-    await trx.insertInto('sizeNames').values({ placeId, chainName, name, diameterIn }).execute();
+  const stored = await db
+    .selectFrom('sizeNames')
+    .selectAll()
+    .where(isThisName)
+    .executeTakeFirstOrThrow(() => editedMeanwhile('size name'));
+  if (stored.diameterIn !== diameterIn) {
+    throw conflict(
+      `“${stored.name}” already means ${stored.diameterIn} inches. Forget it first to change it.`,
+      'name',
+    );
   }
 }

@@ -14,8 +14,16 @@ create table price_checks (
 );
 create unique index price_checks_once_a_day
   on price_checks (member_id, md5(claim::text), county_day(created_at));
+create unique index price_checks_open_once
+  on price_checks (member_id, md5(claim::text)) where state = 'open';
 create index on price_checks (price_entry_id, created_at);
 create index on price_checks (place_id) where state = 'open';
+
+-- A suspension takes the member's checks off the curators' desk, and lifting it puts them back.
+create view waiting_checks as
+select checks.id, checks.place_id, checks.price_entry_id
+from price_checks checks join members on members.id = checks.member_id
+where checks.state = 'open' and not members.is_suspended;
 
 -- A confirmation counts only if it is of the present price and came after the curator's own check.
 create view confirmations as
@@ -25,6 +33,7 @@ join price_entries price on price.id = checks.price_entry_id
 join members on members.id = checks.member_id
 where checks.state = 'counted'
   and (checks.claim -> 'seenCents')::integer = price.price_cents
+  and price.retired_at is null
   and checks.created_at > coalesce(price.refreshed_at, '-infinity')
   and not members.is_suspended;
 
