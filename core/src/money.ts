@@ -11,13 +11,14 @@ export function plainDollars(cents: number): string {
   return (cents / 100).toFixed(2);
 }
 
-const PLAIN = /^(\d{0,7})(?:[.,](\d{0,2}))?$/;
+// Databases write money to four places. Three could be a group of thousands.
+const PLAIN = /^(\d{0,7})(?:[.,](?!\d{3}$)(\d{0,2})0*)?$/;
 const GROUPED = /^(\d{1,3}[,.]\d{3})[.,](\d{1,2})$/;
-const AMBIGUOUS = /^\d+[.,]\d{3}$/;
+const AMBIGUOUS = /^\d{1,3}[.,]\d{3}$/;
 
 /** Reads dollars as people type them ("18.5", "$18.50", "18,50") into whole cents. */
 export function readDollars(typed: string): Reading<number> {
-  const amount = typed.trim().replace(/^\$\s?|\s?\$$/, '');
+  const amount = typed.trim().replace(/^(\$|US[$D])\s*|\s?(\$|USD)$/i, '');
   const hasBothMarks = amount.includes('.') && amount.includes(',');
   const [, dollars = '', cents = ''] = (hasBothMarks ? GROUPED : PLAIN).exec(amount) ?? [];
   if (dollars || cents) {

@@ -59,12 +59,12 @@ function weekdayOf(name: string): number {
 export function readWeekdays(text: string): Reading<number[] | null> {
   const spans = text
     .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(/weekdays/, 'mon-fri')
+    .replace(/[\s.]+/g, ' ')
+    .replace(/weekdays?/, 'mon-fri')
     .replace(/weekends?/, 'sat-sun')
     .replace(/daily|every ?day/, 'mon-sun')
     .replace(/ ?[-–—] ?| (to|through|thru) /g, '-')
-    .split(/[ ,;/&|.]|\band\b/)
+    .split(/[ ,;/&|]|\band\b/)
     .filter(Boolean);
 
   const days = new Set<number>();
