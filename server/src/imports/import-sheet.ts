@@ -2,6 +2,7 @@ import type { ImportOptions, ImportReport } from '@pizza/core/api/imports';
 import type { Point } from '@pizza/core/county/distance';
 import type { SheetKind } from '@pizza/core/imports/columns';
 import type { Db } from '../db/database';
+import { ifDuplicate } from '../db/errors';
 import { planPlaces } from './plan-places';
 import { planPrices } from './plan-prices';
 import { SheetError } from './sheet/grid';
@@ -32,6 +33,10 @@ export interface ImportResult {
 export type OnProgress = (progress: { step: string; share: number }) => void;
 
 const MAX_PROBLEMS_SHOWN = 1_000;
+
+// PostgreSQL and JavaScript disagree about the lower case of a few letters, such as İ.
+const differentCase = (): Error =>
+  new SheetError('Two names differ only in the case of an accented letter. Spell them alike.');
 
 function reportOn(
   { headings, mapping, rows }: Pick<Sheet, 'headings' | 'mapping' | 'rows'>,
@@ -72,10 +77,9 @@ async function planAndWrite(
     if (!locations.has(address)) unlocated.add(address);
     return locations.get(address) ?? null;
   };
-  const tally = new Tally();
-  const changes = await (kind === 'places'
-    ? planPlaces(trx, sheet, tally, locate)
-    : planPrices(trx, sheet, tally, job.now));
+  const { changes, tally } = await (kind === 'places'
+    ? planPlaces(trx, sheet, locate)
+    : planPrices(trx, sheet, job.now));
   const preview = reportOn(sheet, tally);
   if (options.dryRun || unlocated.size > 0 || (preview.counts.wrong > 0 && !options.skipInvalid)) {
     return { report: preview, unlocated: [...unlocated], importId: null };
@@ -85,7 +89,7 @@ async function planAndWrite(
   await tagHistory(trx, importId);
   await writeChanges({ trx, kind, importId, curatorId }, changes, (share) =>
     onProgress({ step: 'Saving', share: 0.4 + share * 0.6 }),
-  );
+  ).catch(ifDuplicate(differentCase));
   const report = { ...preview, isWritten: true };
   await trx
     .updateTable('imports')

@@ -60,11 +60,16 @@ function overlay(
   given: GivenPrice,
   factsOf: FactsOf,
 ): PriceFields {
-  const { itemName, category, sizeLabel, deal, areaSqIn, weightOz, ...values } = given;
-  const fields = {
-    ...(current ?? { ...PRICE_DEFAULTS, itemName, category, sizeLabel, deal }),
-    ...values,
-  };
+  const { areaSqIn, weightOz } = given;
+  // A row in another letter case does not respell the price that it finds.
+  const { itemName, sizeLabel, deal } = current ?? given;
+  const fields: PriceFields = Object.assign({}, current ?? PRICE_DEFAULTS, given, {
+    itemName,
+    sizeLabel,
+    deal,
+    areaSqIn: current?.areaSqIn ?? null,
+    weightOz: current?.weightOz ?? null,
+  });
   if (areaSqIn && areaSqIn !== factsOf(fields).areaSqIn) fields.areaSqIn = areaSqIn;
   if (weightOz && weightOz !== factsOf(fields).weightOz) fields.weightOz = weightOz;
   return fields;
@@ -73,6 +78,19 @@ function overlay(
 function isSame(current: PriceFields, next: PriceFields): boolean {
   const isSameDay = dayOf(current.refreshedAt) === dayOf(next.refreshedAt);
   return isSameDay && holds(current, { ...next, refreshedAt: current.refreshedAt });
+}
+
+/** The price that a day's row follows: the sheet's previous one, unless the stored one is between. */
+function lastBefore(
+  day: string | null,
+  previous: PriceFields | undefined,
+  stored: PriceFields | undefined,
+): PriceFields | undefined {
+  if (!previous || !stored) return previous ?? stored;
+  const [previousDay, storedDay] = [previous, stored].map(
+    (price) => dayOf(price.refreshedAt) ?? '',
+  );
+  return storedDay > previousDay && storedDay <= (day ?? storedDay) ? stored : previous;
 }
 
 /**
@@ -93,7 +111,7 @@ export function mergePrice(
   const steps: Step[] = [];
   let current: PriceFields | undefined = stored;
   for (const { day, rows, given } of sightings) {
-    const lastCents = (steps.at(-1)?.fields ?? stored)?.priceCents;
+    const lastCents = lastBefore(day, steps.at(-1)?.fields, stored)?.priceCents;
     if (day && day < newestDay) {
       steps.push({ outcome: 'older', rows, lastCents, fields: overlay(undefined, given, factsOf) });
       continue;

@@ -30,11 +30,7 @@ export const PLACE_LAYOUT: Layout<FiledPlace> = {
   orderUrl: textCell('order_url'),
   menuSourceUrl: textCell('menu_url'),
   active: { column: 'active', read: readYesOrNo },
-  taxBasisPoints: {
-    column: 'tax_percent',
-    read: readPercent,
-    write: plainPercent,
-  },
+  taxBasisPoints: { column: 'tax_percent', read: readPercent, write: plainPercent },
   deliveryFeeCents: dollarsCell('delivery_fee'),
   deliveryMinimumCents: dollarsCell('delivery_minimum'),
   osmId: textCell('osm_id'),

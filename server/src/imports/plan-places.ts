@@ -7,10 +7,9 @@ import { dotted } from '@pizza/core/words';
 import { allPlaces } from '../curation/places';
 import type { Db } from '../db/database';
 import { filedPlaceSchema, PLACE_LAYOUT, type FiledPlace } from './place-layout';
+import { emptyPlan, type Plan } from './plan';
 import { fieldReader } from './sheet/layout';
 import { refuseRow, requireColumns, type Sheet, type SheetRow } from './sheet/sheet';
-import type { Tally } from './tally';
-import type { Changes } from './write-changes';
 
 type GivenPlace = Partial<FiledPlace> & Pick<FiledPlace, 'name' | 'type' | 'address'>;
 
@@ -59,7 +58,7 @@ function combine(rows: PlaceRow[]): GivenPlace | null {
 function newPlace(given: GivenPlace, row: SheetRow, locate: Locate): FiledPlace | null {
   const { lat, lng } = given;
   const point = lat !== undefined && lng !== undefined ? { lat, lng } : locate(given.address);
-  if (point && isInsideBox(point)) return { ...PLACE_DEFAULTS, active: true, ...given, ...point };
+  if (point && isInsideBox(point)) return { active: true, ...PLACE_DEFAULTS, ...given, ...point };
   refuseRow(row, 'lat', 'The address could not be located in the county. Fill in lat and lng.');
   return null;
 }
@@ -76,14 +75,9 @@ function describeChange(stored: CuratedPlace | undefined, given: GivenPlace): st
 }
 
 /** Works out what a sheet of places would change, without changing it. */
-export async function planPlaces(
-  db: Db,
-  sheet: Sheet,
-  tally: Tally,
-  locate: Locate,
-): Promise<Changes> {
+export async function planPlaces(db: Db, sheet: Sheet, locate: Locate): Promise<Plan> {
   const known = new Map((await allPlaces(db)).map((place) => [placeIdentity(place), place]));
-  const changes: Changes = { added: [], changed: [], older: [] };
+  const { changes, tally } = emptyPlan();
 
   for (const [identity, rows] of groupBy(readPlaceRows(sheet), ({ given }) =>
     placeIdentity(given),
@@ -107,5 +101,5 @@ export async function planPlaces(
       })),
     );
   }
-  return changes;
+  return { changes, tally };
 }

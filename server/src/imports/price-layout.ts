@@ -1,4 +1,5 @@
 import { countyDay } from '@pizza/core/county/time';
+import type { ColumnName } from '@pizza/core/imports/columns';
 import { readDate } from '@pizza/core/imports/read-date';
 import {
   choiceReader,
@@ -9,9 +10,10 @@ import {
 } from '@pizza/core/imports/read-values';
 import { describeWeekdays, type Deal, type DealFulfillment } from '@pizza/core/prices/deal';
 import { CATEGORIES, SOURCE_TYPES } from '@pizza/core/prices/price-entry';
-import type { PriceFields } from '@pizza/core/prices/price-schema';
+import { dealSchema, priceFieldsSchema, type PriceFields } from '@pizza/core/prices/price-schema';
 import { read, refuse, type Reading } from '@pizza/core/reading';
-import { dollarsCell, required, textCell, type Layout } from './sheet/layout';
+import type * as z from 'zod';
+import { dollarsCell, required, textCell, type Cell, type Layout } from './sheet/layout';
 
 const readCategory = choiceReader(CATEGORIES, { whole: 'whole_pizza', frozenpizza: 'frozen' });
 
@@ -22,15 +24,43 @@ const dateReader =
     return date.ok ? read(format(date.value)) : date;
   };
 
+/** The editor takes any day, however far off, so an exported one must come back as it is. */
+const readLastDay = (text: string): Reading<string> =>
+  dealSchema.shape.endsOn.safeParse(text).success ? read(text) : dateReader(countyDay)(text);
+
+const CARRYOUT = /carryout|pickup|takeout/;
+// A Hotspot is Domino's name for delivery to a park or the like.
+const DELIVERY = /delivery|hotspot/;
+const FULFILLMENT = new RegExp(`^(${CARRYOUT.source}|${DELIVERY.source}|both|any|only|and|or)+$`);
+
 /** A deal that is good for both carryout and delivery has no such condition. */
 function readFulfillment(text: string): Reading<DealFulfillment | null> {
   const plain = squashed(text);
-  if (!/^(carryout|pickup|takeout|delivery|both|any|only|and|or)+$/.test(plain)) {
+  if (!FULFILLMENT.test(plain))
     return refuse('Use carryout or delivery, or leave it empty for both.');
-  }
-  const isDelivery = plain.includes('delivery');
-  if (isDelivery === /carryout|pickup|takeout/.test(plain)) return read(null);
+  const isDelivery = DELIVERY.test(plain);
+  if (isDelivery === CARRYOUT.test(plain)) return read(null);
   return read(isDelivery ? 'delivery' : 'carryout');
+}
+
+/** Having to buy one is no condition. */
+function readQuantity(text: string): Reading<number | null> {
+  const quantity = readAmount(text);
+  return quantity.ok && quantity.value === 1 ? read(null) : quantity;
+}
+
+/** Those who write decimal commas mean 1200 by "1.200", so it is unclear wherever 1200 would fit. */
+function totalCell(column: ColumnName, schema: z.ZodType): Cell<number> {
+  const isUnclear = (text: string): boolean =>
+    /^[1-9]\d?\.\d{3}$/.test(text) && schema.safeParse(Number(text.replace('.', ''))).success;
+  return {
+    column,
+    read: (text) =>
+      isUnclear(text)
+        ? refuse('This could mean two numbers. Leave out the point, or give two decimals.')
+        : readAmount(text),
+    write: (total) => (isUnclear(String(total)) ? `${total}0` : total),
+  };
 }
 
 export const PRICE_LAYOUT: Layout<Omit<PriceFields, 'deal'>> = {
@@ -44,15 +74,15 @@ export const PRICE_LAYOUT: Layout<Omit<PriceFields, 'deal'>> = {
     column: 'refreshed',
     read: dateReader((moment) => new Date(moment).toISOString()),
   },
-  areaSqIn: { column: 'area_sq_in', read: readAmount },
-  weightOz: { column: 'weight_oz', read: readAmount },
+  areaSqIn: totalCell('area_sq_in', priceFieldsSchema.shape.areaSqIn),
+  weightOz: totalCell('weight_oz', priceFieldsSchema.shape.weightOz),
   slicesPerPizza: { column: 'slices_per_pizza', read: readAmount },
   isMeal: { column: 'meal', read: readYesOrNo },
 };
 
 export const DEAL_LAYOUT: Layout<Deal> = {
-  minQuantity: { column: 'min_quantity', read: readAmount },
-  bundleQuantity: { column: 'bundle_quantity', read: readAmount },
+  minQuantity: { column: 'min_quantity', read: readQuantity },
+  bundleQuantity: { column: 'bundle_quantity', read: readQuantity },
   code: textCell('code'),
   only: { column: 'fulfillment', read: readFulfillment },
   weekdays: {
@@ -60,6 +90,6 @@ export const DEAL_LAYOUT: Layout<Deal> = {
     read: readWeekdays,
     write: (days) => describeWeekdays(days).replace('–', '-'),
   },
-  endsOn: { column: 'ends', read: dateReader(countyDay) },
+  endsOn: { column: 'ends', read: readLastDay },
   membership: textCell('membership'),
 };

@@ -7,8 +7,10 @@ import type { PriceIdentity } from '@pizza/core/prices/price-identity';
 import { dealSchema, priceFieldsSchema, type PriceFields } from '@pizza/core/prices/price-schema';
 import { read, refuse, type Reading } from '@pizza/core/reading';
 import { searchable } from '@pizza/core/search';
+import { line } from '@pizza/core/text-schema';
+import * as z from 'zod';
 import { DEAL_LAYOUT, PRICE_LAYOUT } from './price-layout';
-import { fieldReader } from './sheet/layout';
+import { fieldReader, textCell, type Layout } from './sheet/layout';
 import {
   cellReader,
   excerpt,
@@ -28,8 +30,14 @@ export interface PriceRow {
   given: GivenPrice;
 }
 
-type Seller = [place: string, address: string, chain: string];
-const SELLER_COLUMNS = ['place', 'address', 'chain'] as const;
+const sellerSchema = z.object({ place: line(200), address: line(200), chain: line(200) });
+type Seller = Partial<z.infer<typeof sellerSchema>>;
+
+const SELLER_LAYOUT: Layout<Seller> = {
+  place: textCell('place'),
+  address: textCell('address'),
+  chain: textCell('chain'),
+};
 
 const same = (a: string, b: string): boolean => a.toLowerCase() === b.toLowerCase();
 
@@ -40,7 +48,7 @@ function sellerFinder(places: CuratedPlace[]): (seller: Seller) => Reading<Curat
     ({ chainName }) => searchable(chainName ?? ''),
   );
 
-  return ([name, address, chain]) => {
+  return ({ place: name, address = '', chain }) => {
     if (!name) {
       if (!chain || address)
         return refuse('Name a place, or give a chain alone for all its branches.');
@@ -75,28 +83,44 @@ function refuseDayFirstDates(sheet: Sheet): void {
   }
 }
 
+/** A function that gives the places that a row is about, or notes on the row why it cannot. */
+function placesReader(sheet: Sheet, places: CuratedPlace[]): (row: SheetRow) => CuratedPlace[] {
+  const readSeller = fieldReader<Seller>(
+    { ...sheet, defaults: {} },
+    SELLER_LAYOUT,
+    sellerSchema.shape,
+  );
+  const find = memoize(sellerFinder(places), JSON.stringify);
+  const { place, address, chain } = sheet.defaults;
+  return (row) => {
+    const own = readSeller(row);
+    // The whole sheet's address must not attach itself to another place that a row names.
+    const seller = own.place || own.chain ? own : { place, address: own.address ?? address, chain };
+    const found = find(seller);
+    if (found.ok) return found.value;
+    refuseRow(row, seller.place || !seller.chain ? 'place' : 'chain', found.problem);
+    return [];
+  };
+}
+
 /** The sheet's sound rows. The others are left with their problems noted on them. */
-export function readPriceRows(sheet: Sheet, places: CuratedPlace[], now: number): PriceRow[] {
+export function readPriceRows(sheet: Sheet, known: CuratedPlace[], now: number): PriceRow[] {
   requireColumns(sheet, [['item'], ['category'], ['price'], ['place', 'chain']]);
   refuseDayFirstDates(sheet);
+  const readPlaces = placesReader(sheet, known);
   const readPrice = fieldReader(sheet, PRICE_LAYOUT, priceFieldsSchema.shape);
   const readDeal = fieldReader(sheet, DEAL_LAYOUT, dealSchema.shape);
-  const findSeller = memoize(sellerFinder(places), (seller) => seller.join('\n'));
-  const [placeOf, addressOf, chainOf] = SELLER_COLUMNS.map((column) => cellReader(sheet, column));
-  const { place = '', address = '', chain = '' } = sheet.defaults;
+  const isAhead = memoize((moment: string) => isFuture(moment, now));
 
   return sheet.rows.flatMap((row) => {
-    const own: Seller = [placeOf(row), addressOf(row), chainOf(row)];
-    const seller: Seller = own[0] || own[2] ? own : [place, own[1] || address, chain];
-    const found = findSeller(seller);
-    if (!found.ok) refuseRow(row, seller[0] || !seller[2] ? 'place' : 'chain', found.problem);
-
+    const places = readPlaces(row);
     const fields = readPrice(row);
     const deal = readDeal(row);
-    const { itemName, category, priceCents, sizeLabel = '', refreshedAt } = fields;
-    if (refreshedAt && isFuture(refreshedAt, now)) refuseRow(row, 'refreshed', FUTURE_DATE);
-    if (row.problems.length > 0 || !found.ok || !itemName || !category || !priceCents) return [];
-    const given = { ...fields, itemName, category, priceCents, sizeLabel, deal };
-    return [{ row, places: found.value, given }];
+    const { itemName, category, priceCents, refreshedAt } = fields;
+    if (refreshedAt && isAhead(refreshedAt)) refuseRow(row, 'refreshed', FUTURE_DATE);
+    if (row.problems.length > 0 || !itemName || !category || !priceCents) return [];
+    // With the spread first, V8 gives each such object a shape of its own, at twice the memory.
+    const given = { itemName, category, priceCents, sizeLabel: '', deal, ...fields };
+    return [{ row, places, given }];
   });
 }

@@ -2,7 +2,7 @@ import type { ImportCounts, PreviewRow, RowOutcome } from '@pizza/core/api/impor
 
 const SHOWN_OF_EACH = 100;
 
-type Description = Omit<PreviewRow, 'outcome' | 'isSuspicious'>;
+export type Description = Pick<PreviewRow, 'subject' | 'place' | 'detail'>;
 
 /** Counts what an import does with each record, and keeps the first few of each sort to show. */
 export class Tally {
@@ -17,12 +17,7 @@ export class Tally {
   readonly rows: PreviewRow[] = [];
   private readonly shownRows = new Map<string, Set<number>>();
 
-  note(
-    outcome: RowOutcome,
-    row: number,
-    describe: () => Omit<Description, 'row'>,
-    isSuspicious = false,
-  ): void {
+  note(outcome: RowOutcome, row: number, describe: () => Description, isSuspicious = false): void {
     this.counts[outcome]++;
     if (isSuspicious) this.counts.suspicious++;
 

@@ -35,6 +35,15 @@ async function revert(trx: Db, kind: SheetKind, importId: number): Promise<numbe
   return Number(removed.numAffectedRows) + Number(restored.numAffectedRows);
 }
 
+/** Where a later import wrote over this one, undoing that must not bring this one's values back. */
+async function passOnUndo(trx: Db, importId: number): Promise<void> {
+  await sql`
+    update import_changes later set before = own.before
+    from import_changes own
+    where own.import_id = ${importId} and (later.before -> 'revision')::bigint = own.revision
+      and later.before is not null`.execute(trx);
+}
+
 async function forgetHistory(trx: Db, importId: number): Promise<void> {
   await trx.deleteFrom('priceHistory').where('importId', '=', importId).execute();
   await tagHistory(trx, null);
@@ -62,9 +71,12 @@ export function undoImport(db: Db, importId: number): Promise<UndoResult | null>
       .executeTakeFirst();
     if (!applied) return null;
 
+    // Just after a large import the planner's statistics are stale, and it would loop over all pairs.
+    await sql`analyze import_changes, price_history, ${tableOf(applied.kind)}`.execute(trx);
     await tagHistory(trx, importId);
     const undone = await revert(trx, applied.kind, importId);
-    await forgetHistory(trx, importId);
+    await passOnUndo(trx, importId);
+    if (applied.kind === 'prices') await forgetHistory(trx, importId);
     const changes = await trx
       .deleteFrom('importChanges')
       .where('importId', '=', importId)

@@ -6,9 +6,15 @@ const FORMULA = /^'*[=+\-@]/;
 
 export type Cells = Partial<Record<string, string | number>>;
 
-export function toCsv(columns: readonly string[], rows: Cells[]): string {
+export const csvHeader = (columns: readonly string[]): string => `${columns.join(',')}\r\n`;
+
+export function csvLines(columns: readonly string[], rows: Cells[]): string {
   const data = rows.map((row) => columns.map((column) => row[column]));
-  return `${Papa.unparse([columns, ...data], { escapeFormulae: FORMULA })}\r\n`;
+  return rows.length > 0 ? `${Papa.unparse(data, { escapeFormulae: FORMULA })}\r\n` : '';
+}
+
+export function toCsv(columns: readonly string[], rows: Cells[]): string {
+  return csvHeader(columns) + csvLines(columns, rows);
 }
 
 export function unescapeFormula(cell: string): string {

@@ -21,4 +21,7 @@ export const tooManyRows = (): SheetError =>
     `The sheet has more than ${SHEET_LIMITS.rows.toLocaleString('en-US')} rows. Split it and import each part.`,
   );
 
+export const tooManyColumns = (row: number): SheetError =>
+  new SheetError(`The sheet has more than ${SHEET_LIMITS.columns} columns.`, row);
+
 export const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() === '');

@@ -7,7 +7,7 @@ const OTHER_NAMES: Partial<Record<ColumnName, string[]>> = {
   name: ['place', 'placename', 'store', 'restaurant'],
   place: ['placename', 'store', 'restaurant'],
   chain: ['chainname'],
-  item: ['itemname', 'product', 'name'],
+  item: ['itemname', 'product', 'name', 'offer'],
   size: ['sizelabel', 'weight'],
   price: ['priceusd', 'pricedollars', 'cost'],
   source: ['sourcetype'],
@@ -37,20 +37,21 @@ export function guessMapping(headings: string[], kind: SheetKind): (ColumnName |
 
 export interface Header {
   index: number;
+  /** How many of our columns it names, and how many of its cells hold words. */
   familiar: number;
-  filled: number;
+  worded: number;
 }
 
 export const byLikeness = (a: Header, b: Header): number =>
-  b.familiar - a.familiar || b.filled - a.filled;
+  b.familiar - a.familiar || b.worded - a.worded;
 
-/** The header is the row near the top with the most familiar names, or else the first full one. */
+/** The header is the row near the top with the most familiar names, or else with the most words. */
 export function findHeader(grid: Grid, kind: SheetKind): Header {
   const candidates = grid.slice(0, TITLE_ROWS).map((cells, index) => {
-    const filled = cells.filter((cell) => cell.trim()).length;
-    // A title of one word, such as "Price", is not a header.
-    const familiar = filled > 1 ? guessMapping(cells, kind).filter(Boolean).length : 0;
-    return { index, familiar, filled };
+    const words = cells.filter((cell) => /\p{L}/u.test(cell));
+    const { size } = new Set(guessMapping(words, kind).filter(Boolean));
+    // One familiar word may as well be a title, such as "Price", or a value, such as "restaurant".
+    return { index, familiar: size > 1 ? size : 0, worded: words.length };
   });
-  return candidates.sort(byLikeness)[0] ?? { index: 0, familiar: 0, filled: 0 };
+  return candidates.sort(byLikeness)[0] ?? { index: 0, familiar: 0, worded: 0 };
 }

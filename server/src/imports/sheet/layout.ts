@@ -5,7 +5,7 @@ import { read, refuse, type Reading } from '@pizza/core/reading';
 import { isReadable } from '@pizza/core/text-schema';
 import type * as z from 'zod';
 import type { Cells } from './csv';
-import { cellReader, excerpt, refuseRow, type Sheet, type SheetRow } from './sheet';
+import { cellReader, excerpt, OVERLONG, refuseRow, type Sheet, type SheetRow } from './sheet';
 
 /** How one field stands in a file. Import and export share it, so that each undoes the other. */
 export interface Cell<Value> {
@@ -30,7 +30,11 @@ export const required = <Value>(cell: Cell<Value>): Cell<Value> => ({ ...cell, i
 
 const NOT_TEXT = 'This is garbled or not UTF-8. Save the file as “CSV UTF-8” or as .xlsx.';
 
+const FAILED_FORMULA = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|ERROR|SPILL)!)$/;
+
 function readChecked(text: string, cell: Cell<unknown>, schema: z.ZodType): Reading<unknown> {
+  if (text.length >= OVERLONG) return refuse('This is far too long for its column.');
+  if (FAILED_FORMULA.test(text)) return refuse('This is a formula that failed. Enter its value.');
   const reading = isReadable(text) ? cell.read(text) : refuse(NOT_TEXT);
   if (!reading.ok || reading.value === null) return reading;
   const checked = schema.safeParse(reading.value);

@@ -1,14 +1,12 @@
 import type { ImportOptions, ImportReport, RowProblem } from '@pizza/core/api/imports';
-import { groupBy } from '@pizza/core/collections';
 import {
   FILE_TOO_LARGE,
   SHEET_LIMITS,
   type ColumnName,
   type SheetKind,
 } from '@pizza/core/imports/columns';
-import { isReadable } from '@pizza/core/text-schema';
 import { unescapeFormula } from './csv';
-import { isBlank, SheetError, tooManyRows } from './grid';
+import { isBlank, SheetError, tooManyColumns, tooManyRows } from './grid';
 import { findHeader, guessMapping } from './header';
 import { textGrid } from './text-grid';
 import { isWorkbook, workbookGrid } from './workbook-grid';
@@ -26,9 +24,15 @@ export interface Sheet extends Pick<ImportReport, 'headings' | 'mapping'> {
   defaults: ImportOptions['defaults'];
 }
 
+/** More than any field holds. Readers see only this much of a cell, so that none can be slow. */
+export const OVERLONG = 1_000;
+
+const AMOUNT = /^\$\d|^-?\d+[.,]\d+$/;
+
 /** Enough of a cell to recognise it by in a message. */
 export function excerpt(cell: string): string {
-  const shown = [...cell.trim().slice(0, 80)].map((letter) => (isReadable(letter) ? letter : '?'));
+  const start = cell.trim().slice(0, 80);
+  const shown = [...start.replace(/\s+/g, ' ').replace(/[\p{C}\uFFFD]/gu, '?')];
   return shown.length > 40 ? `${shown.slice(0, 40).join('')}…` : shown.join('');
 }
 
@@ -41,7 +45,8 @@ export function refuseRow(row: SheetRow, column: ColumnName | null, cause: strin
 /** A function that gives a row's own text for one column, or an empty string. */
 export function cellReader(sheet: Sheet, column: ColumnName): (row: SheetRow) => string {
   const index = sheet.mapping.indexOf(column);
-  return index === -1 ? () => '' : ({ cells }) => unescapeFormula(cells[index]?.trim() ?? '');
+  if (index === -1) return () => '';
+  return ({ cells }) => unescapeFormula(cells[index]?.trim() ?? '').slice(0, OVERLONG);
 }
 
 /** Requires one column, or a value for the whole sheet, from each group. No column may come twice. */
@@ -63,8 +68,8 @@ export function requireColumns(sheet: Sheet, groups: ColumnName[][]): void {
 
 /** An unquoted separator inside a cell shifts all that follows it into the wrong columns. */
 function refuseShiftedRows(rows: SheetRow[], headings: string[]): void {
-  const lengths = [...groupBy(rows, ({ cells }) => cells.length).keys()];
-  const isEvenlyPadded = lengths.length === 1 && rows.length > 1;
+  const lengths = new Set(rows.map(({ cells }) => cells.length));
+  const isEvenlyPadded = lengths.size === 1 && rows.length > 1;
   for (const row of rows.filter(({ cells }) => cells.length > headings.length)) {
     if (isEvenlyPadded && isBlank(row.cells.slice(headings.length))) continue;
     refuseRow(
@@ -83,15 +88,17 @@ export async function readSheet(
 ): Promise<Sheet> {
   if (bytes.length > SHEET_LIMITS.fileBytes) throw new SheetError(FILE_TOO_LARGE);
   const grid = isWorkbook(bytes) ? await workbookGrid(bytes, kind) : textGrid(bytes, kind);
-  const { index, filled } = findHeader(grid, kind);
-  if (filled === 0) throw new SheetError('The sheet is empty.');
-  const header = grid[index];
-  if (header.length > SHEET_LIMITS.columns) {
-    throw new SheetError(`The sheet has more than ${SHEET_LIMITS.columns} columns.`, index + 1);
+  if (grid.every(isBlank)) throw new SheetError('The sheet is empty.');
+  const { index, familiar, worded } = findHeader(grid, kind);
+  const header = grid[index].map((heading) => heading.trim());
+  if (header.length > SHEET_LIMITS.columns) throw tooManyColumns(index + 1);
+  if (worded === 0 || (familiar === 0 && header.some((heading) => AMOUNT.test(heading)))) {
+    throw new SheetError('The sheet has no header. Add a row at the top that names the columns.');
   }
 
   // Files that were joined together repeat their header.
-  const isHeader = (cells: string[]): boolean => cells.every((cell, at) => cell === header[at]);
+  const isHeader = (cells: string[]): boolean =>
+    header.every((heading, at) => heading === (cells[at]?.trim() ?? ''));
   const rows = grid.flatMap((cells, at): SheetRow[] =>
     at <= index || isBlank(cells) || isHeader(cells)
       ? []
