@@ -1,8 +1,10 @@
 import type { Api } from '@pizza/core/api/client';
 import type { ImportOptions } from '@pizza/core/api/imports';
 import type { SheetKind } from '@pizza/core/imports/columns';
+import { afterTest } from '../../support/clean-up';
 import { eventually } from '../../support/eventually';
 import { startServer } from '../../support/server';
+import { pizzeria, startOverpass } from './overpass-server';
 
 const upload = (api: Api, kind: SheetKind, text: string) =>
   api('POST /curator/imports', { query: { kind, fileName: 'menu.csv' }, file: Buffer.from(text) });
@@ -46,4 +48,47 @@ test('a curator uploads, previews, applies, exports and undoes a sheet', async (
   const undone = await api('POST /curator/imports/:id/undo', { params: draft });
   expect(undone).toEqual({ undone: 1, kept: 0 });
   expect((await exported()).csv).not.toContain('Cheese');
+});
+
+test('found places become a draft, which shows progress and is applied once however often it is sent', async () => {
+  const overpass = await startOverpass({ elements: [pizzeria(1, { name: 'Sole' })] });
+  const server = await startServer({ OVERPASS_URL: overpass.url });
+  const { api } = await server.addCurator();
+  const draft = await api('POST /curator/imports/find-places');
+
+  const otherWriter = await server.pool.connect();
+  afterTest(() => otherWriter.release());
+  await otherWriter.query('begin; lock table places in row exclusive mode');
+  await start(api, draft);
+  await start(api, draft);
+  await expect(start(api, draft, { dryRun: true })).rejects.toMatchObject({ status: 409 });
+  await eventually(async () => {
+    const { progress } = await api('GET /curator/imports/:id', { params: draft });
+    expect(progress).toMatchObject({ step: 'Checking the rows' });
+  });
+  await otherWriter.query('commit');
+
+  const applied = await finished(api, draft);
+  expect(applied).toMatchObject({
+    state: 'applied',
+    fileName: expect.stringContaining('OpenStreetMap'),
+    progress: null,
+    report: { counts: { added: 1 } },
+  });
+  expect(await run(api, draft)).toEqual(applied);
+});
+
+test('work that a stopped server left behind is a draft again, with nothing to undo', async () => {
+  const server = await startServer();
+  const { api } = await server.addCurator();
+  const draft = await upload(api, 'prices', MENU);
+  await server.db
+    .updateTable('imports')
+    .set({ state: 'working', heartbeatAt: new Date(0) })
+    .execute();
+  expect(await finished(api, draft)).toMatchObject({
+    state: 'draft',
+    failure: expect.stringContaining('nothing was changed'),
+  });
+  expect(await api('GET /curator/imports')).toEqual([]);
 });

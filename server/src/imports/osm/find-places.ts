@@ -1,12 +1,11 @@
 import type { CuratedPlace } from '@pizza/core/api/curation';
 import { nearestTown } from '@pizza/core/county/areas';
-import { isInsideBox } from '@pizza/core/county/boundary';
 import { milesBetween, type Point } from '@pizza/core/county/distance';
 import { PLACE_COLUMNS } from '@pizza/core/imports/columns';
 import { knownChain } from '@pizza/core/places/chains';
 import { isWebLink } from '@pizza/core/places/links';
 import { chainKey, PLACE_DEFAULTS, placeIdentity } from '@pizza/core/places/place';
-import type { PlaceFields } from '@pizza/core/places/place-schema';
+import { placeFieldsSchema, type PlaceFields } from '@pizza/core/places/place-schema';
 import { searchable } from '@pizza/core/search';
 import { allPlaces } from '../../curation/places';
 import type { Db } from '../../db/database';
@@ -21,6 +20,13 @@ import { askOverpass, type OsmElement } from './overpass';
 const SAME_SITE_MILES = 0.2;
 
 const FILLER = /\b(the|and|pizza|pizzeria|restaurant|supermarket|market|foods?)\b|&/g;
+
+// A curator cannot mend this sheet, so a detail that is missing or unusable is left out.
+const foundPlaceSchema = placeFieldsSchema.extend({
+  chainName: placeFieldsSchema.shape.chainName.catch(null),
+  phone: placeFieldsSchema.shape.phone.catch(null),
+  orderUrl: placeFieldsSchema.shape.orderUrl.catch(null),
+});
 
 function addressOf(tags: OsmElement['tags'], point: Point): string {
   const town = tags['addr:city'] ?? nearestTown(point).name;
@@ -40,22 +46,20 @@ function toPlace({
 }: OsmElement): PlaceFields[] {
   if (!tags.name || lat === undefined || lon === undefined) return [];
   const point = { lat, lng: lon };
-  if (!isInsideBox(point)) return [];
   const chain = knownChain(tags.brand ?? tags.name);
   const links = [tags.website, tags['contact:website'], chain?.website].map((link) => link ?? null);
-  return [
-    {
-      ...PLACE_DEFAULTS,
-      ...point,
-      name: tags.name,
-      type: tags.shop === 'supermarket' ? 'grocery' : 'restaurant',
-      chainName: chain?.name ?? tags.brand ?? null,
-      address: addressOf(tags, point),
-      phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0] ?? null,
-      orderUrl: links.find(isWebLink) ?? null,
-      osmId: `${type}/${id}`,
-    },
-  ];
+  const place = foundPlaceSchema.safeParse({
+    ...PLACE_DEFAULTS,
+    ...point,
+    name: tags.name,
+    type: tags.shop === 'supermarket' ? 'grocery' : 'restaurant',
+    chainName: chain?.name ?? tags.brand,
+    address: addressOf(tags, point),
+    phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0],
+    orderUrl: links.find(isWebLink),
+    osmId: `${type}/${id}`,
+  });
+  return place.success ? [place.data] : [];
 }
 
 function haveLikeNames(a: PlaceFields, b: PlaceFields): boolean {
@@ -69,6 +73,13 @@ function isSamePlace(a: PlaceFields, b: PlaceFields): boolean {
   if (placeIdentity(a) === placeIdentity(b)) return true;
   if (a.type !== b.type || milesBetween(a, b) > SAME_SITE_MILES) return false;
   return (a.chainName !== null && chainKey(a) === chainKey(b)) || haveLikeNames(a, b);
+}
+
+function nearestMatch(place: PlaceFields, stored: CuratedPlace[]): CuratedPlace | undefined {
+  return stored
+    .filter((each) => isSamePlace(each, place))
+    .sort((a, b) => milesBetween(a, place) - milesBetween(b, place))
+    .at(0);
 }
 
 /** A known place keeps all it has. Its blanks are filled once, so one that a curator empties stays empty. */
@@ -95,12 +106,15 @@ export async function findPlaces(
   const found = (await askOverpass(overpassUrl, throttle)).flatMap(toPlace);
   const stored = await allPlaces(db);
 
-  // A shop is often mapped twice, as a point and as its building.
+  const byOsmId = new Map(stored.map((place) => [place.osmId, place]));
+  const isLinked = ({ osmId }: PlaceFields): boolean => byOsmId.has(osmId);
+
+  // A shop is often mapped twice, as a point and as its building. The one that we are linked to
+  // goes first, since only its link finds a place that a curator has renamed or moved.
+  found.sort((a, b) => Number(isLinked(b)) - Number(isLinked(a)));
   const seen: PlaceFields[] = [];
   const rows = found.flatMap((place) => {
-    const known =
-      stored.find(({ osmId }) => osmId === place.osmId) ??
-      stored.find((each) => isSamePlace(each, place));
+    const known = byOsmId.get(place.osmId) ?? nearestMatch(place, stored);
     if (known ? seen.includes(known) : seen.some((each) => isSamePlace(each, place))) return [];
     seen.push(place, known ?? place);
     return [writeFields(PLACE_LAYOUT, known ? rowForKnown(known, place) : place)];
