@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import { FILE_TOO_LARGE, SHEET_LIMITS, type SheetKind } from '@pizza/core/imports/columns';
 import { OPENSTREETMAP_CREDIT } from '@pizza/core/places/place';
@@ -8,6 +9,7 @@ import { endSessions } from './accounts/sessions';
 import { findAccount } from './accounts/sign-in';
 import { censusGeocoder } from './curation/census-geocoder';
 import { withDatabase, type Database, type Db } from './db/database';
+import { errorCode } from './db/errors';
 import { requireMatchingSecret } from './db/installation';
 import { migrate } from './db/migrate';
 import { createThrottle } from './http/throttle';
@@ -64,7 +66,10 @@ const importFile =
 const exportAll =
   (kind: SheetKind): Command =>
   async ({ db }) => {
-    process.stdout.write(await exportSheet(db, kind));
+    await pipeline([await exportSheet(db, kind)], process.stdout).catch((error: unknown) => {
+      // A reader such as `head` may close the pipe once it has seen enough.
+      if (errorCode(error) !== 'EPIPE') throw error;
+    });
   };
 
 const setCurator =
@@ -111,6 +116,8 @@ const WITHOUT_ARGUMENT: Record<string, Command> = {
   },
 };
 
+const WITH_FLAGS = ['import-places', 'import-prices', 'find-places'];
+
 function readArguments(): { positionals: string[]; values: ImportFlags } {
   try {
     return parseArgs({
@@ -132,6 +139,9 @@ runCommand(async () => {
   const [name, argument] = positionals;
   const commands = [{}, WITHOUT_ARGUMENT, WITH_ARGUMENT][positionals.length] ?? {};
   if (!Object.hasOwn(commands, name)) throw new OperatorError(USAGE);
+  // Ignoring a --dry-run would do the very thing that it was meant to prevent.
+  if (Object.keys(flags).length > 0 && !WITH_FLAGS.includes(name))
+    throw new OperatorError(`${name} takes no options.`);
 
   const settings = readAdminSettings(environment);
   await withDatabase(settings.DATABASE_URL, async (database) => {

@@ -24,6 +24,7 @@ function optionsFrom(kind: SheetKind, flags: ImportFlags): ImportOptions {
   };
   const defaults: ImportOptions['defaults'] = {};
   for (const [name, ...value] of (flags.set ?? []).map((pair) => pair.split('='))) {
+    if (value.length === 0) throw new OperatorError(`Give a value, like --set ${name}=VALUE.`);
     defaults[column(name)] = value.join('=').trim();
   }
   return {
