@@ -3,29 +3,44 @@ process.env.TZ = 'UTC';
 
 const support = (file) => `<rootDir>/test/support/${file}`;
 
+// Babel takes a minute over React Native's source, and SWC a second.
+const swc = (parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      parser,
+      target: 'es2022',
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+  },
+];
+const TYPESCRIPT = swc({ syntax: 'typescript' });
+const FLOW = swc({ syntax: 'flow', jsx: true, components: true, enums: true });
+
 function onNode(displayName, folders, ...setUp) {
   return {
     displayName,
     testMatch: [`<rootDir>/${folders}/**/*.test.ts`],
     testEnvironment: support('environment.mjs'),
-    transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transform: { '\\.ts$': TYPESCRIPT },
     setupFilesAfterEnv: ['clean-up.ts', ...setUp].map(support),
   };
 }
 
 function onPhone(platform) {
-  const babel = {
-    presets: ['babel-preset-expo'],
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', platform },
-  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,phone}/**/*.test.{ts,tsx}'],
     testEnvironment: support('environment.mjs'),
-    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-    transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
+    testEnvironmentOptions: {
+      customExportConditions: ['require', 'react-native'],
+      env: { EXPO_OS: platform },
+    },
+    transform: {
+      '\\.tsx?$': TYPESCRIPT,
+      '\\.m?js$': FLOW,
+    },
     transformIgnorePatterns: [
       '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|react-error-boundary|supercluster|kdbush))',
     ],

@@ -83,7 +83,7 @@ test('acceptance 5: with location denied, the map centers on the county and list
 test('acceptance 12: offline, a relaunch shows the saved list with a banner, and rating is off', async () => {
   const { pizzeria } = await addPizzeriaAndGrocery();
   await server.addRating(pizzeria, { comment: 'Worth the drive' });
-  const app = await launch(server);
+  const app = await launch(server, { isInstalled: true });
   await app.tap(/Hot Jalapeño/);
   await app.sees('Worth the drive');
   expect(await app.isDisabled('Rate this place')).toBe(false);

@@ -2,7 +2,7 @@ import { mayAccess } from '@pizza/core/accounts/access';
 import type { Member } from '@pizza/core/accounts/account-schema';
 import type { ReactNode } from 'react';
 import { RouteRow } from '../navigation/route-row';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { LatestOwnRatings } from '../ratings/own-ratings';
 import { Loaded } from '../runtime/loaded';
 import { usePreference } from '../runtime/runtime';

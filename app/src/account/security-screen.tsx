@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FormText } from '../forms/fields';
 import { Submit } from '../forms/form-screen';
 import { useSavedForm } from '../forms/use-saved-form';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { useNow } from '../runtime/clock';
 import { Loaded } from '../runtime/loaded';
 import { useRuntime } from '../runtime/runtime';

@@ -3,7 +3,7 @@ import type { PriceEntry } from '@pizza/core/prices/price-entry';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMember, useOpenAsScout, usePostingObstacle } from '../account/use-member';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { useWrite } from '../runtime/use-write';
 import { Button } from '../ui/button';
 import { Row, Section } from '../ui/layout';

@@ -1,7 +1,7 @@
 import type { OpenCheck } from '@pizza/core/api/checks';
 import type { ReactNode } from 'react';
 import { CheckCard } from '../checks/check-card';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { ListScreen } from '../runtime/list-screen';
 import { useRead } from '../runtime/use-read';
 import { useWrite } from '../runtime/use-write';

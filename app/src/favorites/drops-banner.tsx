@@ -1,6 +1,6 @@
 import { counted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { usePriceDrops } from './use-favorites';

@@ -3,7 +3,7 @@ import { formatCents } from '@pizza/core/money';
 import type { PriceEntry } from '@pizza/core/prices/price-entry';
 import type { ReactNode } from 'react';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { PlaceRow } from '../places/place-row';
 import { PlaceLine } from '../prices/place-line';
 import { PriceRow } from '../prices/price-row';

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Failure, Notice } from '../ui/notice';

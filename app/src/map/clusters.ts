@@ -15,7 +15,7 @@ export const MAX_ZOOM = 19;
 /** A function that gives the markers in view. Both maps draw from it, so they cluster alike. */
 export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number) => Marker[] {
   const index = new Supercluster<{ pin: Pin }, { groceries: number }>({
-    radius: 52,
+    radius: 46,
     extent: 256,
     maxZoom: MAX_ZOOM - 1,
     map: ({ pin }) => ({ groceries: pin.type === 'grocery' ? 1 : 0 }),

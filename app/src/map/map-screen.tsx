@@ -7,7 +7,7 @@ import { FlatList, View } from 'react-native';
 import { useOpenAsScout } from '../account/use-member';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
 import { useWhereabouts } from '../location/location-provider';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { PlaceRow } from '../places/place-row';
 import { TypeFilter } from '../places/type-filter';
 import { useQualityAverages } from '../ratings/use-ratings';

@@ -3,7 +3,7 @@ import type { Place } from '@pizza/core/places/place';
 import { memo, Suspense, useCallback, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useWhereabouts } from '../location/location-provider';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import type { MapProps } from '../platform/platform';
 import { useRuntime } from '../runtime/runtime';
 import { RADIUS, themed } from '../ui/theme';

@@ -39,7 +39,7 @@ export function Header({ title, onBack, end }: Props): ReactNode {
 
 const useStyles = themed((colors) => ({
   band: { backgroundColor: colors.band },
-  bar: { minHeight: 48, paddingHorizontal: space.sm },
+  bar: { minHeight: 48, alignContent: 'center', paddingHorizontal: space.sm },
   title: {
     flexGrow: 1,
     flexShrink: 1,

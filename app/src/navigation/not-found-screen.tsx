@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CatalogNotLoaded, useCatalogQuery } from '../catalog/catalog-provider';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
-import { useStack } from './routes';
+import { useStack } from './use-stack';
 
 export function NotFoundScreen(): ReactNode {
   const stack = useStack();

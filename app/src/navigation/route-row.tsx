@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ListRow } from '../ui/list-row';
-import { ROUTES, useStack, type RouteName, type StackParams } from './routes';
+import { ROUTES, type RouteName, type StackParams } from './routes';
+import { useStack } from './use-stack';
 
 type WithoutParams = {
   [Name in RouteName]: undefined extends StackParams[Name] ? Name : never;

@@ -1,10 +1,7 @@
 import type { Access } from '@pizza/core/accounts/access';
 import type { PlanParams } from '@pizza/core/plan/plan-request';
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Prices: undefined;
@@ -84,5 +81,3 @@ export type StackParams = OwnParams & {
 };
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<StackParams, Name>;
-
-export const useStack = useNavigation<NativeStackNavigationProp<StackParams>>;

@@ -61,7 +61,7 @@ const useStyles = themed((colors) => ({
   rail: { backgroundColor: colors.surface, borderColor: colors.line, borderRightWidth: 1 },
   across: { flexDirection: 'row' },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: space.xs },
-  railTab: { padding: space.md },
+  railTab: { paddingHorizontal: space.md, paddingVertical: space.md },
   icon: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: 14 },
   focused: { backgroundColor: colors.tomatoWash },
   badge: {

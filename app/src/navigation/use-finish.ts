@@ -1,5 +1,5 @@
 import { useToast } from '../ui/toast';
-import { useStack } from './routes';
+import { useStack } from './use-stack';
 
 /** A function that leaves the screen with a word on what was done. */
 export function useFinish(message: string): () => void {

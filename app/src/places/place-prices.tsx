@@ -4,7 +4,7 @@ import { PRICES_MAY_CHANGE, type PriceEntry } from '@pizza/core/prices/price-ent
 import { matchesSearch } from '@pizza/core/search';
 import { useState, type ReactNode } from 'react';
 import { useOpenAsScout } from '../account/use-member';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { PriceRow } from '../prices/price-row';
 import { useNow } from '../runtime/clock';
 import { Button } from '../ui/button';
@@ -15,6 +15,7 @@ import { Text } from '../ui/text';
 import { WebLinkButton } from './link-buttons';
 
 const FIRST_SHOWN = 6;
+const IN_FIRST_VIEW = 3;
 const LONG_MENU = 15;
 
 function MenuRow({ entry }: { entry: PriceEntry }): ReactNode {
@@ -27,7 +28,8 @@ function MenuRow({ entry }: { entry: PriceEntry }): ReactNode {
 /** The price that was tapped to get here, which could otherwise be far down a long menu. */
 export function PickedPrice({ menu, id }: { menu: Menu; id: string | undefined }): ReactNode {
   const entry = menu.prices.find((each) => String(each.id) === id);
-  if (!entry || menu.prices.length <= FIRST_SHOWN) return null;
+  const upToIt = menu.prices.filter(({ priceCents }) => entry && priceCents <= entry.priceCents);
+  if (!entry || upToIt.length <= IN_FIRST_VIEW) return null;
   return (
     <Section title="Your pick">
       <RuledPanel>

@@ -6,7 +6,7 @@ import { CONFIRM_TOTAL } from '@pizza/core/prices/price-entry';
 import { isHot } from '@pizza/core/value/tax';
 import { counted, dotted } from '@pizza/core/words';
 import { memo, type ReactNode } from 'react';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { OrderButton } from '../places/link-buttons';
 import { shortAddress } from '../places/place-row';
 import { FreshnessLine } from '../prices/freshness-line';

@@ -12,7 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import { FlatList, View } from 'react-native';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { PlaceRow } from '../places/place-row';
 import { useQualityAverages } from '../ratings/use-ratings';
 import { useRefreshControl } from '../runtime/use-refresh-control';
@@ -42,7 +42,7 @@ const Fold = memo(function Fold({
   const openPlace = ({ id, place }: PriceEntry): void =>
     stack.navigate('Place', { id: place.id, price: String(id) });
   return (
-    <View style={styles.fold}>
+    <View testID="fold" style={styles.fold}>
       <PriceRow
         entry={entry}
         aria-expanded={isFolded ? branches !== null : undefined}

@@ -1,7 +1,7 @@
 import type { ReplyOf } from '@pizza/core/api/contract';
 import type { OwnRating } from '@pizza/core/api/ratings';
 import type { ReactNode } from 'react';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { Loaded, LoadedPages } from '../runtime/loaded';
 import { useRuntime } from '../runtime/runtime';
 import { usePages, type Pages } from '../runtime/use-read';

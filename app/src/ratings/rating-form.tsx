@@ -46,7 +46,7 @@ function Stars({
             label={`${label}: ${counted(stars, 'star')}`}
             icon="star"
             size={30}
-            tone={stars <= field.value ? 'amber' : 'outline'}
+            tone={stars <= field.value ? 'gold' : 'outline'}
             isFilled={stars <= field.value}
             onPress={() => field.onChange(stars)}
           />
@@ -87,7 +87,7 @@ export function RatingForm({ placeName, rating, send, onDone, children }: Props)
   return (
     <FormScreen form={form} action="Save rating" obstacle={usePostingObstacle()}>
       <Heading variant="title">{placeName}</Heading>
-      <Columns least={230} gap="xs">
+      <Columns least={230} gap="sm">
         {SCORES.map((score) => (
           <Stars key={score} form={form} name={score} label={SCORE_LABELS[score]} />
         ))}

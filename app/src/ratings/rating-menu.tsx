@@ -1,7 +1,7 @@
 import type { ListedRating } from '@pizza/core/api/ratings';
 import { useState, type ReactNode } from 'react';
 import { useMember, useOpenAsScout } from '../account/use-member';
-import { useStack } from '../navigation/routes';
+import { useStack } from '../navigation/use-stack';
 import { useWrite } from '../runtime/use-write';
 import { Confirmation } from '../ui/confirm-sheet';
 import { RuledPanel } from '../ui/layout';

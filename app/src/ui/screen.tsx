@@ -22,7 +22,7 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
 export function Screen({ width = 'page', footer, ...props }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { surface, line } = useColors();
-  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const maxWidth = WIDTHS[width];
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -33,7 +33,11 @@ export function Screen({ width = 'page', footer, ...props }: Props): ReactNode {
         // So that a page of plain text can be scrolled from the keyboard.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content, { paddingBottom: space.xl + bottom }]}
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          { maxWidth, paddingBottom: space.xl + bottom },
+        ]}
         {...props}
       />
       {footer && (
@@ -43,7 +47,11 @@ export function Screen({ width = 'page', footer, ...props }: Props): ReactNode {
             { backgroundColor: surface, borderColor: line, paddingBottom: bottom },
           ]}
         >
-          <View style={[column, styles.actions]}>{footer}</View>
+          <View
+            style={[styles.column, styles.actions, { maxWidth: Math.min(maxWidth, WIDTHS.page) }]}
+          >
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -1,46 +1,47 @@
-import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
-import type { CatalogDocument } from '@pizza/core/catalog/document';
-import type { Database, Db } from '../db/database';
+import { HOUR_MS } from '@pizza/core/county/time';
+import type { Parts } from '../services';
 import { coalesce } from './coalesce';
-import { readCatalog } from './read-catalog';
-
-export interface PackedCatalog {
-  etag: string;
-  /** The document's bytes in each content encoding. */
-  bodies: Record<string, Buffer>;
-}
-
-const brotli = promisify(zlib.brotliCompress);
-const gzip = promisify(zlib.gzip);
-
-// The top qualities save a tenth of the bytes but take ten times as long, while requests wait.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
+import { packCatalog, type PackedCatalog } from './pack-catalog';
+import { placeJson } from './place-json';
 
 const VERSION = {
   name: 'catalog-version',
   text: 'select catalog_version as version from installation',
 };
 
-async function pack(db: Db): Promise<PackedCatalog> {
-  const content = await db.transaction().setIsolationLevel('repeatable read').execute(readCatalog);
-  // A hash of the content is the same on every server, and stays put when a write changes nothing.
-  const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 24);
-  const identity = Buffer.from(JSON.stringify({ version, ...content } satisfies CatalogDocument));
-  const [br, gzipped] = await Promise.all([brotli(identity, BROTLI), gzip(identity)]);
-  return { etag: `W/"${version}"`, bodies: { br, gzip: gzipped, identity } };
+export interface CatalogCache {
+  catalog: () => Promise<PackedCatalog>;
+  place: (id: string) => Promise<Buffer | undefined>;
 }
 
 /**
- * The current catalog, built and compressed once per change. Each call checks the database's
+ * Replies that are built once per change of the catalog. Each call first checks the database's
  * version, so a change made through one server holds on another's next request.
  */
-export function catalogCache({ db, pool }: Database): () => Promise<PackedCatalog> {
-  let cached: { version: string; catalog: PackedCatalog } | null = null;
-  return coalesce(async () => {
-    const [{ version }] = (await pool.query<{ version: string }>(VERSION)).rows;
-    if (cached?.version !== version) cached = { version, catalog: await pack(db) };
-    return cached.catalog;
-  });
+export function catalogCache({ db, pool, now }: Parts): CatalogCache {
+  const currentVersion = coalesce(
+    async () => (await pool.query<{ version: string }>(VERSION)).rows[0].version,
+  );
+  let packed: { version: string; catalog: PackedCatalog } | null = null;
+  let places = { edition: '', replies: new Map<string, Buffer>() };
+
+  return {
+    catalog: coalesce(async () => {
+      const version = await currentVersion();
+      if (packed?.version !== version) packed = { version, catalog: await packCatalog(db) };
+      return packed.catalog;
+    }),
+
+    async place(id) {
+      // Deals end at midnight with no write to mark it, so a reply lasts for its hour at most.
+      const edition = `${await currentVersion()} ${Math.floor(now().getTime() / HOUR_MS)}`;
+      if (places.edition !== edition) places = { edition, replies: new Map() };
+      const { replies } = places;
+      if (!replies.has(id)) {
+        const json = await placeJson(pool, id, now());
+        if (json) replies.set(id, Buffer.from(json));
+      }
+      return replies.get(id);
+    },
+  };
 }

@@ -4,17 +4,16 @@ import { notFound } from '../http/refusals';
 import { RawJson, type Route } from '../http/route';
 import type { Services } from '../services';
 import { catalogCache } from './catalog-cache';
-import { placeJson } from './place-json';
 import { priceHistory } from './price-history';
 
 const SMALLEST_FIRST = ['br', 'gzip'];
 
 export function catalogRoutes(route: Route, services: Services): void {
-  const { db, pool, settings, now } = services;
-  const currentCatalog = catalogCache(services);
+  const { db, settings } = services;
+  const current = catalogCache(services);
 
   route('GET /catalog', async ({ request, reply }) => {
-    const { etag, bodies } = await currentCatalog();
+    const { etag, bodies } = await current.catalog();
     reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
     if (fresh({ 'if-none-match': request.headers['if-none-match'] }, { etag })) {
       reply.code(304);
@@ -27,7 +26,7 @@ export function catalogRoutes(route: Route, services: Services): void {
   });
 
   route('GET /places/:id', async ({ params }) => {
-    const json = await placeJson(pool, params.id, now());
+    const json = await current.place(params.id);
     if (!json) throw notFound('place');
     return new RawJson(json);
   });

@@ -32,13 +32,14 @@ async function mapCenter(page: Page) {
 /** Opens the production web build. Any uncaught error or breach of the content policy fails the test. */
 export async function openInBrowser(
   server: { url: string },
-  { path = '/', member, location, ...options }: Launch & BrowserContextOptions = {},
+  { path = '/', member, location, isInstalled, ...options }: Launch & BrowserContextOptions = {},
 ) {
   const context = await (
     await (browser ??= host.launchChromium())
   ).newContext({
     baseURL: server.url,
     viewport: PHONE,
+    serviceWorkers: isInstalled ? 'allow' : 'block',
     ...(location && {
       permissions: ['geolocation'],
       geolocation: { latitude: location.lat, longitude: location.lng },
@@ -89,7 +90,7 @@ export async function openInBrowser(
         .evaluateAll((pins: HTMLElement[]) => pins.map(({ title }) => title)),
     }),
     async setOffline(isOffline) {
-      await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+      if (isInstalled) await page.evaluate(async () => void (await navigator.serviceWorker.ready));
       await context.setOffline(isOffline);
     },
     relaunch: async () => void (await page.goto('/')),

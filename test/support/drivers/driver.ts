@@ -10,6 +10,8 @@ export interface Launch {
   member?: { token: string };
   /** Where the device is. Without it, the location prompt is refused. */
   location?: Point;
+  /** Lets a browser install the app for offline use, which most tests need not wait for. */
+  isInstalled?: boolean;
 }
 
 /** What a person can do to the app and see of it. Chromium and the phones each provide it. */

@@ -7,6 +7,12 @@ import { eventually } from '../eventually';
 import { driveWith, type Name } from './driver';
 import { phoneParts } from './phone-parts';
 
+// Replies come over a real network, at moments that no act() can wrap.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+// React records a stack for every element, and at Jest's depth of 100 that doubles a test's time.
+Error.stackTraceLimit = 8;
+
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },

@@ -1,7 +1,8 @@
 import { describeCounts } from '@pizza/core/imports/summary';
 import { counted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
-import { useStack, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import { LoadedFresh } from '../../runtime/loaded';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

@@ -9,7 +9,7 @@ import {
 import { describeCounts } from '@pizza/core/imports/summary';
 import { dotted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import type { PickedFile } from '../../platform/platform';
 import { useNow } from '../../runtime/clock';
 import { ListScreen } from '../../runtime/list-screen';

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { AS_DECIMAL, FormChoice, FormText } from '../../forms/fields';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/layout';
 import { scaled } from '../../ui/theme';

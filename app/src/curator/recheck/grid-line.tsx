@@ -7,7 +7,7 @@ import { dotted } from '@pizza/core/words';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AS_DECIMAL } from '../../forms/fields';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import { useNow } from '../../runtime/clock';
 import { IconButton } from '../../ui/button';
 import { FieldError, Input } from '../../ui/field';

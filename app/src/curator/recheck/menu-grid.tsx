@@ -6,7 +6,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { LeaveGuard } from '../../forms/form-screen';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import { useNow } from '../../runtime/clock';
 import { useRuntime } from '../../runtime/runtime';
 import { useWrite } from '../../runtime/use-write';

@@ -2,7 +2,7 @@ import type { Workspace } from '@pizza/core/api/curation';
 import { formatPhone } from '@pizza/core/places/links';
 import { dotted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../../navigation/use-stack';
 import { WebLinkButton } from '../../places/link-buttons';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';

@@ -1,4 +1,4 @@
-import { TOWNS } from '@pizza/core/county/areas';
+import { findArea, TOWNS } from '@pizza/core/county/areas';
 import { COUNTY_OUTLINE } from '@pizza/core/county/boundary';
 import { memoize } from '@pizza/core/memoize';
 import L from 'leaflet';
@@ -26,9 +26,7 @@ const LANDMARKS = [
   'Great Falls',
   'Falls Church',
 ];
-const TOWNS_BY_NOTE = [...TOWNS].sort(
-  (a, b) => Number(LANDMARKS.includes(b.name)) - Number(LANDMARKS.includes(a.name)),
-);
+const TOWNS_BY_NOTE = [...LANDMARKS.flatMap((name) => findArea(name) ?? []), ...TOWNS];
 
 /** Leaflet reads strings as HTML, so text is always handed to it inside an element. */
 function element(className: string, text = ''): HTMLElement {

@@ -16,7 +16,7 @@ function createMap(container: HTMLElement, isStill: boolean): L.Map {
   const map = L.map(container, {
     minZoom: 8,
     maxZoom: MAX_ZOOM,
-    zoomSnap: 0.5,
+    zoomSnap: 0.25,
     zoomControl: moves,
     dragging: moves,
     touchZoom: moves,

@@ -24,7 +24,8 @@ export async function followReleases(): Promise<void> {
     reloadIfHarmless();
   });
 
-  const registration = await serviceWorker.register('/service-worker.js');
+  await serviceWorker.register('/service-worker.js');
+  const registration = await serviceWorker.ready;
   function lookForRelease(): void {
     reloadIfHarmless();
     registration.update().catch(() => {});

@@ -34,3 +34,7 @@ test.each([
 ])('%s is not a meal', (name) => {
   expect(isMeal(plainText(name))).toBe(false);
 });
+
+test('a mix-and-match offer is not a baking mix', () => {
+  expect(['mix & match', 'pizza crust mix'].map(isMeal)).toEqual([true, false]);
+});

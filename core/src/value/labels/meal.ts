@@ -8,7 +8,7 @@ const SWEET = anyWord(
 const SNACK = anyOf(
   'rolls?|snacks?|bites?|bagels?|logs?|poppers?|pockets?|puffs?|rings?|pinwheels?|crackers|skins',
 );
-const SUPPLY = anyOf('kits?|mix(?! (?:&|and) match)|seasoning|flour|cutter');
+const SUPPLY = anyOf('kits?|mix|seasoning|flour|cutter');
 const INGREDIENT = anyOf('crusts?|doughs?|sauces?|shells?|bases?');
 const OTHER_FOOD = anyOf(SIDE, SNACK, SUPPLY);
 
@@ -32,7 +32,7 @@ const ACCOMPANIMENT = /^ ?(?:with |w\/|\+|plus |(?:&|and) (?:an? |\d))/;
 
 /** Whether a `plainText` name offers a pizza to dine on. House names ("The Works") do. */
 export function isMeal(name: string): boolean {
-  const clauses = clausesOf(name);
+  const clauses = clausesOf(name.replace(/\bmix (?:&|and|n) match\b/, 'deal'));
   const pizzas = clauses.filter((clause) => namesPizza(clause) || PIZZA_IMPLIED.test(clause));
   if (SWEET.test(clauses[0])) return false;
   if (pizzas.length > 0) return pizzas.some(isSavoryPizza);

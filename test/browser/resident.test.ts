@@ -1,0 +1,109 @@
+import { createServer } from 'node:http';
+import { listenOnLoopback } from '../../dev/ports';
+import { afterTest } from '../support/clean-up';
+import { DESK, openInBrowser, PHONE } from '../support/drivers/browser';
+import { startAppServer } from '../support/drivers/driver';
+import { eventually } from '../support/eventually';
+
+test('a phone shows at least five prices, and the list keeps its place on Back', async () => {
+  const server = await startAppServer();
+  const place = await server.addPlace();
+  for (let number = 1; number <= 150; number++)
+    await server.addPrice(place, { itemName: `Pizza ${number}`, priceCents: 500 + number });
+  const { page, sees } = await openInBrowser(server);
+  const row = (number) =>
+    page.getByTestId('price-row').filter({ hasText: `Pizza ${number} `, visible: true });
+
+  const fifth = await row(5).boundingBox();
+  expect(fifth.y + fifth.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+
+  await eventually(async () => {
+    await page
+      .getByTestId('price-list')
+      .evaluate((list, step) => (list.scrollTop += step), PHONE.height / 2);
+    expect(await row(100).count()).toBe(1);
+  });
+  await row(100).scrollIntoViewIfNeeded();
+  const before = await row(100).boundingBox();
+  await row(100).click();
+  await sees('Your pick');
+  await page.goBack();
+  await page.waitForTimeout(500);
+  expect(await row(100).boundingBox()).toEqual(before);
+});
+
+test('the order button opens only a web link, outside the app', async () => {
+  const server = await startAppServer();
+  const sound = await server.addPlace({ orderUrl: `${server.url}/healthz` });
+  const app = await openInBrowser(server, { path: `/places/${sound.id}` });
+  const [opened] = await Promise.all([
+    app.context.waitForEvent('page'),
+    app.tap('Order / View on provider site'),
+  ]);
+  await eventually(() => expect(opened.url()).toBe(sound.orderUrl));
+
+  const unsound = await server.addPlace({ name: 'Bad Link', orderUrl: 'javascript:alert(1)' });
+  await app.page.goto(`/places/${unsound.id}`);
+  await app.sees('Bad Link', 'Directions');
+  await app.doesNotSee('provider site');
+});
+
+test('a plan’s link reproduces it, and the device’s location is in no link, request or store', async () => {
+  const server = await startAppServer();
+  await server.addPrice(await server.addPlace());
+  const app = await openInBrowser(server, {
+    location: { lat: 38.91234, lng: -77.25678 },
+    permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+  });
+  const requests = [];
+  app.page.on('request', (request) => requests.push(request.url(), request.postData()));
+  await app.relaunch();
+  await app.tap('Plan');
+  await app.tap('10 people');
+  await app.tap('More children');
+  await app.sees('0.9 mi', '5 × Cheese');
+  await app.tap('Share');
+  await app.sees('Link copied');
+
+  const link = await app.page.evaluate(() => navigator.clipboard.readText());
+  expect(JSON.stringify([link, requests, await app.stored()])).not.toMatch(/38\.91|77\.25/);
+  await (await openInBrowser(server, { path: link })).sees('Cheapest for 11 people', '5 × Cheese');
+});
+
+test('the keyboard alone filters, sorts, opens a place and comes back', async () => {
+  const server = await startAppServer();
+  await server.addPrice(await server.addPlace());
+  await server.addPrice(await server.addPlace({ name: 'Acme', type: 'grocery' }));
+  const app = await openInBrowser(server, { viewport: DESK });
+  async function tabToAndPress(name, key) {
+    await eventually(async () => {
+      await app.page.keyboard.press('Tab');
+      expect(await host.control(app.page, name).and(app.page.locator(':focus')).count()).toBe(1);
+    });
+    await app.page.keyboard.press(key);
+  }
+
+  await tabToAndPress('Grocery', 'Space');
+  await app.seesRows('price-row', ['Acme']);
+  await tabToAndPress('Sort by: Price', 'Enter');
+  await tabToAndPress('Best value', 'Space');
+  await tabToAndPress('Acme, Grocery', 'Enter');
+  await app.sees('Community ratings');
+  await tabToAndPress('Back', 'Enter');
+  await app.sees('Best value');
+});
+
+test('map tiles are asked for with a Referer, and credited', async () => {
+  const referers = [];
+  const tiles = createServer((request, response) => {
+    referers.push(request.headers.referer);
+    response.writeHead(404, { connection: 'close' }).end();
+  });
+  afterTest(() => tiles.close());
+  const server = await startAppServer({
+    MAP_TILE_URL: `http://127.0.0.1:${await listenOnLoopback(tiles)}/{z}/{x}/{y}.png`,
+  });
+  const app = await openInBrowser(server, { path: '/map' });
+  await app.sees('© OpenStreetMap contributors', 'Burke');
+  await eventually(() => expect(referers).toContain(`${server.url}/`));
+});
