@@ -34,7 +34,7 @@ test('with the server gone, a place’s address and the map still load', async (
   await app.sees('Offline – showing prices saved at', '$12.00');
   await app.tap('Back');
   await app.tap('Map');
-  await app.sees('Burke');
+  await app.sees('Reston');
 });
 
 test('a new release takes over by itself', async () => {

@@ -104,6 +104,6 @@ test('map tiles are asked for with a Referer, and credited', async () => {
     MAP_TILE_URL: `http://127.0.0.1:${await listenOnLoopback(tiles)}/{z}/{x}/{y}.png`,
   });
   const app = await openInBrowser(server, { path: '/map' });
-  await app.sees('© OpenStreetMap contributors', 'Burke');
+  await app.sees('© OpenStreetMap contributors', 'Reston');
   await eventually(() => expect(referers).toContain(`${server.url}/`));
 });

@@ -3,8 +3,8 @@ import Fastify from 'fastify';
 import { LOCAL_SETTINGS } from '../../dev/production-server';
 import { afterTest } from '../support/clean-up';
 import { PASSWORD, placeFields, priceFields, ratingFields } from '../support/fixtures';
+import { statusOf } from '../support/requests';
 import { startServer, type TestServer } from '../support/server';
-import { statusOf } from './accounts/requests';
 import { askForCode } from './accounts/sign-in';
 import { open, sayGone } from './curation/actions';
 import { suspend } from './ratings/actions';
@@ -100,6 +100,7 @@ async function accessTable(server: TestServer, { scout, curator }: Cast): Promis
       { body: { currentPassword: PASSWORD, password: 'password' } },
     ],
     ['GET /me/sessions', MEMBERS],
+    ['DELETE /me/sessions/:id', MEMBERS, at(outsider)],
     ['DELETE /me/sessions', MEMBERS],
 
     ['POST /places/:id/ratings', SCOUTS, at(place, ratingFields())],

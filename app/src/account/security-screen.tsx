@@ -68,6 +68,9 @@ function Devices(): ReactNode {
   const now = useNow();
   const stack = useStack();
   const { signedOut } = useRuntime();
+  const signOutOther = useWrite({
+    send: (api, id: string) => api('DELETE /me/sessions/:id', { params: { id } }),
+  });
   const signOut = useWrite({
     send: (api) => api('DELETE /me/sessions'),
     onDone() {
@@ -80,9 +83,14 @@ function Devices(): ReactNode {
       <Loaded query={useRead('GET /me/sessions')}>
         {(sessions) => (
           <RuledPanel>
-            {sessions.map(({ carrier, lastUsedAt, isCurrent }, index) => (
+            {sessions.map(({ id, carrier, lastUsedAt, isCurrent }) => (
               <ListRow
-                key={index}
+                key={id}
+                end={
+                  !isCurrent && (
+                    <Button variant="quiet" label="Sign out" onPress={() => signOutOther.run(id)} />
+                  )
+                }
                 title={carrier === 'cookie' ? 'Web browser' : 'Phone app'}
                 detail={
                   isCurrent ? 'This device' : `Last used ${timeAgo(Date.parse(lastUsedAt), now)}`
@@ -92,7 +100,7 @@ function Devices(): ReactNode {
           </RuledPanel>
         )}
       </Loaded>
-      <Failure message={signOut.failure} />
+      <Failure message={signOut.failure ?? signOutOther.failure} />
       <Button
         icon="signOut"
         label="Sign out everywhere"

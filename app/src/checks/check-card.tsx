@@ -8,7 +8,7 @@ import { PanelItem, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 
 interface Props {
-  check: Omit<OpenCheck, 'nickname'> & Partial<OpenCheck>;
+  check: Omit<OpenCheck, 'memberId' | 'nickname'> & Partial<OpenCheck>;
   children: ReactNode;
 }
 

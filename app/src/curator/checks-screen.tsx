@@ -9,6 +9,7 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/layout';
 import { Failure } from '../ui/notice';
+import { useToast } from '../ui/toast';
 
 export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
   const stack = useStack();
@@ -18,6 +19,11 @@ export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
         params: { id: check.id },
         body: { decision },
       }),
+  });
+  const toast = useToast();
+  const suspend = useWrite({
+    send: (api) => api('PUT /curator/members/:id/suspension', { params: { id: check.memberId } }),
+    onDone: () => toast('Suspended. You can undo this in the moderation log.'),
   });
   return (
     <CheckCard check={check}>
@@ -41,8 +47,14 @@ export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
             onPress={() => stack.navigate('NewPlace', { check: String(check.id) })}
           />
         )}
+        <Button
+          variant="quiet"
+          label="Suspend scout"
+          isBusy={suspend.isBusy}
+          onPress={suspend.run}
+        />
       </Row>
-      <Failure message={decide.failure} />
+      <Failure message={decide.failure ?? suspend.failure} />
     </CheckCard>
   );
 }

@@ -1,7 +1,6 @@
 import type { ListedRating, RatingSummary } from '@pizza/core/api/ratings';
 import { formatCents } from '@pizza/core/money';
 import { MIN_RATINGS_FOR_AVERAGE, SCORE_LABELS, SCORES } from '@pizza/core/ratings/rating';
-import { maskFlaggedWords } from '@pizza/core/ratings/word-filter';
 import { counted, dotted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -61,9 +60,8 @@ export function PlaceRatings({ placeId }: { placeId: string }): ReactNode {
     return (
       <RatingCard
         key={rating.id}
-        rating={
-          hideFlaggedWords ? { ...rating, comment: maskFlaggedWords(rating.comment) } : rating
-        }
+        rating={rating}
+        isMasked={hideFlaggedWords}
         title={rating.nickname}
         action={
           isOwn ? (

@@ -3,20 +3,23 @@ import { formatCents } from '@pizza/core/money';
 import { FULFILLMENT_LABELS, SCORE_LABELS, SCORES } from '@pizza/core/ratings/rating';
 import type { Rating } from '@pizza/core/ratings/rating-schema';
 import { dotted } from '@pizza/core/words';
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PanelItem, Row, Stack } from '../ui/layout';
 import { Tag } from '../ui/notice';
 import { Text } from '../ui/text';
 
+const MaskedWords = lazy(() => import('./masked-words'));
+
 interface Props {
   rating: Rating;
   title: string;
+  isMasked?: boolean;
   action?: ReactNode;
   children?: ReactNode;
 }
 
-export function RatingCard({ rating, title, action, children }: Props): ReactNode {
+export function RatingCard({ rating, title, isMasked, action, children }: Props): ReactNode {
   return (
     <PanelItem testID="rating">
       <Row>
@@ -42,7 +45,11 @@ export function RatingCard({ rating, title, action, children }: Props): ReactNod
           </Text>
         ))}
       </Row>
-      {rating.comment !== '' && <Text>{rating.comment}</Text>}
+      {rating.comment !== '' && (
+        <Suspense>
+          <Text>{isMasked ? <MaskedWords text={rating.comment} /> : rating.comment}</Text>
+        </Suspense>
+      )}
       {children}
     </PanelItem>
   );

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { hasFlaggedWords } from '../ratings/word-filter';
 import { line } from '../text-schema';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -31,18 +30,13 @@ export const codeSchema = z
 const soundsLikeStaff = (name: string): boolean =>
   /curator|admin|moderator/i.test(name.replace(/badminton|padmini/gi, ''));
 
-/** "SusanAllen" is two words, and what they spell where they meet is no one's intent. */
-const inWords = (name: string): string =>
-  name.replace(/([A-Za-z][a-z])(?=[A-Z][a-z]{2})/g, '$1 ').replace(/_/g, ' ');
-
 // Latin letters only, so that nobody can pass for someone else with look-alike characters.
 export const nicknameSchema = line(20)
   // An iPhone's keyboard types the curly apostrophe.
   .overwrite((name) => name.replace(/’/g, "'"))
   .min(3, 'Use 3 to 20 characters.')
   .regex(/^[A-Za-z0-9][A-Za-z0-9 ._'-]*$/, 'Use letters A to Z, digits, spaces and . _ -')
-  .refine((name) => !soundsLikeStaff(name), 'This could be mistaken for staff.')
-  .refine((name) => !hasFlaggedWords(inWords(name)), 'Choose a friendlier nickname.');
+  .refine((name) => !soundsLikeStaff(name), 'This could be mistaken for staff.');
 
 export const memberSchema = z.object({
   id: z.uuid(),

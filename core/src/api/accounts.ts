@@ -9,6 +9,7 @@ import {
   passwordSchema,
 } from '../accounts/account-schema';
 import type { Endpoints } from './endpoint';
+import { uuidParams } from './params';
 
 const carrier = z
   .enum(['token', 'cookie'])
@@ -57,7 +58,14 @@ export const accountEndpoints = {
   'GET /me/sessions': {
     summary: 'Where the member is signed in',
     access: 'member',
-    reply: z.array(z.object({ carrier, lastUsedAt: z.iso.datetime(), isCurrent: z.boolean() })),
+    reply: z.array(
+      z.object({ id: z.uuid(), carrier, lastUsedAt: z.iso.datetime(), isCurrent: z.boolean() }),
+    ),
+  },
+  'DELETE /me/sessions/:id': {
+    summary: 'Sign out on one device',
+    access: 'member',
+    params: uuidParams,
   },
   'DELETE /me/sessions': { summary: 'Sign out everywhere', access: 'member' },
   'DELETE /me': { summary: 'Delete the account and all that it wrote', access: 'member' },

@@ -16,7 +16,10 @@ const checkSchema = z.object({
   sizeLabel: z.string().nullable(),
 });
 
-export const openCheckSchema = checkSchema.extend({ nickname: z.string().nullable() });
+export const openCheckSchema = checkSchema.extend({
+  memberId: z.uuid(),
+  nickname: z.string().nullable(),
+});
 export type OpenCheck = z.infer<typeof openCheckSchema>;
 
 const outcome = z.enum(CHECK_OUTCOMES);

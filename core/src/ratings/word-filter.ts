@@ -34,3 +34,10 @@ export function hasFlaggedWords(text: string): boolean {
 export function maskFlaggedWords(text: string): string {
   return censor.applyTo(text, flaggedWordsIn(text));
 }
+
+/** "SusanAllen" is two words, and what they spell where they meet is no one's intent. */
+export function isRudeName(name: string): boolean {
+  return hasFlaggedWords(
+    name.replace(/([A-Za-z][a-z])(?=[A-Z][a-z]{2})/g, '$1 ').replace(/_/g, ' '),
+  );
+}

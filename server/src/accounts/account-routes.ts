@@ -22,17 +22,25 @@ export function accountRoutes(route: Route, services: Services): void {
   route('GET /me/sessions', async ({ viewer }) => {
     const sessions = await db
       .selectFrom('sessions')
-      .select(['tokenHash', 'carrier', 'lastUsedAt'])
+      .select(['id', 'tokenHash', 'carrier', 'lastUsedAt'])
       .where('memberId', '=', viewer.id)
       .where('expiresAt', '>', now())
       .orderBy('lastUsedAt', 'desc')
       .limit(100)
       .execute();
-    return sessions.map(({ tokenHash, carrier, lastUsedAt }) => ({
-      carrier,
+    return sessions.map(({ tokenHash, lastUsedAt, ...session }) => ({
+      ...session,
       lastUsedAt: lastUsedAt.toISOString(),
       isCurrent: tokenHash === viewer.tokenHash,
     }));
+  });
+
+  route('DELETE /me/sessions/:id', async ({ viewer, params }) => {
+    await db
+      .deleteFrom('sessions')
+      .where('memberId', '=', viewer.id)
+      .where('id', '=', params.id)
+      .execute();
   });
 
   route('DELETE /me/sessions', async ({ viewer, reply }) => {

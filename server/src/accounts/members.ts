@@ -1,5 +1,6 @@
 import { memberSchema, type Member } from '@pizza/core/accounts/account-schema';
 import { ApiError, NOT_ALLOWED } from '@pizza/core/api/api-error';
+import { isRudeName } from '@pizza/core/ratings/word-filter';
 import type { Db } from '../db/database';
 import { ifDuplicate } from '../db/errors';
 import { conflict, invalid } from '../http/refusals';
@@ -19,6 +20,7 @@ export async function chooseNickname(
 ): Promise<Member> {
   // A nickname shows on ratings, so changing it is a way to post.
   if (member.isSuspended) throw new ApiError(403, NOT_ALLOWED);
+  if (isRudeName(nickname)) throw invalid('nickname', 'Choose a friendlier nickname.');
   await db
     .updateTable('members')
     .set((eb) => ({ nickname, rulesAcceptedAt: eb.fn.coalesce('rulesAcceptedAt', eb.val(now())) }))

@@ -33,7 +33,7 @@ function selectChecks(db: Db) {
 export async function openChecks(db: Db, placeId?: string): Promise<OpenCheck[]> {
   const rows = await selectChecks(db)
     .innerJoin('members', 'members.id', 'memberId')
-    .select('nickname')
+    .select(['memberId', 'nickname'])
     .where('priceChecks.id', 'in', sql<number>`(select id from waiting_checks)`)
     .where((eb) => eb.and({ 'priceChecks.placeId': placeId }))
     .orderBy('priceChecks.id')

@@ -34,6 +34,7 @@ interface Credentials {
 }
 
 interface Sessions {
+  id: Generated<string>;
   tokenHash: string;
   memberId: string;
   carrier: Carrier;

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@pizza/core/county/time';
 import { PASSWORD } from '../../support/fixtures';
+import { atOnce, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce, statusOf } from './requests';
 import { askForCode, enterCode, signInByCode, signInByPassword } from './sign-in';
 
 const email = 'maria@example.com';

@@ -1,9 +1,9 @@
 import { eventually } from '../../support/eventually';
 import { priceFields, ratingFields } from '../../support/fixtures';
+import { statusOf } from '../../support/requests';
 import { startServer, type TestServer } from '../../support/server';
 import { block, judge, report, suspend, undo } from '../ratings/actions';
 import { dumpOf } from './dump';
-import { statusOf } from './requests';
 import { askForCode, isSignedIn, signInByCode } from './sign-in';
 
 /** A curator who has written, and been written about, in every way that there is. */

@@ -1,7 +1,7 @@
 import type { Api } from '@pizza/core/api/client';
 import { ratingFields } from '../../support/fixtures';
+import { atOnce, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce, statusOf } from './requests';
 import { signInByCode } from './sign-in';
 
 const choose = (api: Api, nickname: string, more = {}) =>

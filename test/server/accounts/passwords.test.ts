@@ -1,7 +1,7 @@
 import type { Api } from '@pizza/core/api/client';
 import { PASSWORD } from '../../support/fixtures';
+import { overtaken, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { overtaken, statusOf } from './requests';
 import { askForCode, enterCode, isSignedIn, signInByCode, signInByPassword } from './sign-in';
 
 const NEW_PASSWORD = 'basil after baking';

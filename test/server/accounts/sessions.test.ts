@@ -112,3 +112,16 @@ describe('a cookie', () => {
     }
   });
 });
+
+test('a member can sign one of their own devices out, and nobody else’s', async () => {
+  const server = await startServer();
+  const [member, stranger] = [await server.addMember(), await server.addMember()];
+  const lostPhone = server.apiAs(await server.startSession(member.id));
+  const params = (await member.api('GET /me/sessions')).find(({ isCurrent }) => !isCurrent);
+
+  await stranger.api('DELETE /me/sessions/:id', { params });
+  expect((await lostPhone('GET /me')).member.id).toBe(member.id);
+  await member.api('DELETE /me/sessions/:id', { params });
+  expect((await lostPhone('GET /me')).member).toBeNull();
+  expect(await member.api('GET /me/sessions')).toHaveLength(1);
+});

@@ -1,6 +1,6 @@
 import { PASSWORD } from '../../support/fixtures';
+import { atOnce, BEHIND_PROXY, clientAt, statusOf } from '../../support/requests';
 import { startServer, type TestServer } from '../../support/server';
-import { atOnce, BEHIND_PROXY, clientAt, statusOf } from './requests';
 import { askForCode, enterCode, signInByCode, signInByPassword } from './sign-in';
 
 const OWNER = '198.51.100.7';

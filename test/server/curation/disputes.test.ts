@@ -1,5 +1,5 @@
 import { DAY_MS } from '@pizza/core/county/time';
-import { atOnce, overtaken, statusOf } from '../accounts/requests';
+import { atOnce, overtaken, statusOf } from '../../support/requests';
 import { suspend, undo } from '../ratings/actions';
 import { decide, dispute, editPrice, menuOf, open, outcomesOf, sayGone } from './actions';
 import { startPizzeria } from './pizzeria';

@@ -2,7 +2,7 @@ import type { CuratedPlace } from '@pizza/core/api/curation';
 import { openCatalog } from '@pizza/core/catalog/catalog';
 import { countyDay } from '@pizza/core/county/time';
 import { daysAgo, placeFields, priceFields } from '../../support/fixtures';
-import { atOnce, overtaken, statusOf } from '../accounts/requests';
+import { atOnce, overtaken, statusOf } from '../../support/requests';
 import { editPrice, menuOf, open, recheck } from './actions';
 import { startPizzeria } from './pizzeria';
 

@@ -1,6 +1,6 @@
 import { daysAgo } from '../../support/fixtures';
+import { atOnce } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce } from '../accounts/requests';
 
 /** Two curators, two scouts, and a chain's branch whose $12 cheese pizza was checked 40 days ago. */
 export async function startPizzeria() {

@@ -1,6 +1,6 @@
 import { countyDay } from '@pizza/core/county/time';
 import { daysAgo } from '../../support/fixtures';
-import { atOnce } from '../accounts/requests';
+import { atOnce } from '../../support/requests';
 import { decide, dispute, menuOf, open, outcomesOf, recheck, sayGone } from './actions';
 import { startPizzeria } from './pizzeria';
 

@@ -1,4 +1,4 @@
-import { atOnce, overtaken } from '../accounts/requests';
+import { atOnce, overtaken } from '../../support/requests';
 import { claim, decide, menuOf, open, outcomesOf } from './actions';
 import { startPizzeria } from './pizzeria';
 

@@ -1,7 +1,7 @@
 import { contract } from '@pizza/core/api/contract';
 import { seeded } from '../../../dev/random';
+import { atOnce, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce, statusOf } from '../accounts/requests';
 import { block, edit, judge, rate, ratingsSeenBy, remove, unblock, undo } from './actions';
 
 test('pages hold each rating once, newest first, though more arrive meanwhile', async () => {

@@ -1,5 +1,5 @@
+import { atOnce, overtaken, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce, overtaken, statusOf } from '../accounts/requests';
 import { edit, judge, rate, ratingsSeenBy, remove, report, suspend, undo } from './actions';
 
 async function reportedRating() {

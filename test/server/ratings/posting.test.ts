@@ -1,6 +1,6 @@
 import { ratingFields } from '../../support/fixtures';
+import { atOnce, statusOf } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce, statusOf } from '../accounts/requests';
 import { edit, rate, ratingsSeenBy, remove } from './actions';
 
 async function scoutAtPlace(time: string | number = Date.now()) {

@@ -3,8 +3,8 @@ import type { Mail } from '@pizza/server/mail/mailer';
 import { sendPendingNotices } from '@pizza/server/moderation/pending-notices';
 import { LOCAL_SETTINGS } from '../../../dev/production-server';
 import { eventually } from '../../support/eventually';
+import { atOnce } from '../../support/requests';
 import { startServer } from '../../support/server';
-import { atOnce } from '../accounts/requests';
 import { edit, judge, ratingsSeenBy, report } from './actions';
 
 test('twenty identical reports at once leave one, which only its reporter is told of', async () => {

@@ -29,6 +29,7 @@ create table credentials (
 
 create table sessions (
   token_hash text primary key,
+  id uuid not null default gen_random_uuid(),
   member_id uuid not null references members on delete cascade,
   carrier text not null check (carrier in ('token', 'cookie')),
   created_at timestamptz not null,

@@ -1,8 +1,8 @@
 import { ApiError } from '@pizza/core/api/api-error';
 import { createApi } from '@pizza/core/api/client';
 import type { Db } from '@pizza/server/db/database';
-import { eventually } from '../../support/eventually';
-import type { TestServer } from '../../support/server';
+import { eventually } from './eventually';
+import type { TestServer } from './server';
 
 /** How a call ended: 'ok', or the status that refused it. */
 export const statusOf = (call: Promise<unknown>) =>
