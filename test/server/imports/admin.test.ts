@@ -39,7 +39,8 @@ async function adminWith(settings: Record<string, string>, sheet = '') {
   return (command: string, [program, ...start] = BUNDLED) => {
     const child = spawn(program, [...start, ...command.split(' ')], { env });
     afterTest(() => child.kill());
-    const ended = Promise.all([once(child, 'close'), text(child.stdout), text(child.stderr)]);
+    const output = text(child.stdout).catch(() => '');
+    const ended = Promise.all([once(child, 'close'), output, text(child.stderr)]);
     const result = ended.then(([[status], out, err]) => ({ status, out, err }));
     return Object.assign(result, { child });
   };
@@ -131,6 +132,13 @@ test('granting and revoking take effect on a session that is already open', asyn
   expect(await api('GET /curator/imports')).toEqual([]);
   expect(await admin(`revoke-curator ${email}`)).toMatchObject(success('no longer'));
   await expect(api('GET /curator/imports')).rejects.toMatchObject({ status: 403 });
+});
+
+test('an export ends quietly when its reader closes the pipe', async () => {
+  const admin = await adminWith({ DATABASE_URL: await newDatabase() });
+  const running = admin('export-prices');
+  running.child.stdout.destroy();
+  expect(await running).toMatchObject({ status: 0, err: '' });
 });
 
 test('a mistaken command fails with a sentence that says why', async () => {
