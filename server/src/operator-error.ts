@@ -3,6 +3,7 @@ import { errorCode, isDatabaseUnavailable } from './db/errors';
 /** A failure that whoever runs the program can mend. Its message is one sentence that says how. */
 export class OperatorError extends Error {}
 
+const UNREACHABLE = 'Cannot reach PostgreSQL: start it, or set DATABASE_URL to where it runs.';
 const WRONG_PASSWORD =
   'PostgreSQL refused the user name or password: correct them in DATABASE_URL.';
 
@@ -12,6 +13,7 @@ const ADVICE: Record<string, string> = {
   '3D000': 'The database that DATABASE_URL names does not exist: create it with `createdb`.',
   '42501':
     'The user in DATABASE_URL may not create what the app needs: grant it CREATE and CREATEDB.',
+  '53300': 'PostgreSQL has no connection to spare: close some, or raise max_connections.',
   EADDRINUSE: 'The port is in use: stop the program that holds it, or set PORT to another.',
   EADDRNOTAVAIL: 'HOST is not an address of this machine: set it to 127.0.0.1 or 0.0.0.0.',
   ERR_INVALID_URL: 'DATABASE_URL is not a valid address: percent-encode any # / ? in its password.',
@@ -34,12 +36,8 @@ const ADVICE_BY_MESSAGE: [RegExp, string][] = [
 function adviceFor(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   if (error instanceof OperatorError) return error.message;
-  if (isDatabaseUnavailable(error)) {
-    return 'Cannot reach PostgreSQL: start it, or set DATABASE_URL to where it runs.';
-  }
-  return (
-    ADVICE[errorCode(error)] ?? ADVICE_BY_MESSAGE.find(([sign]) => sign.test(error.message))?.[1]
-  );
+  const byMessage = ADVICE_BY_MESSAGE.find(([sign]) => sign.test(error.message))?.[1];
+  return ADVICE[errorCode(error)] ?? (isDatabaseUnavailable(error) ? UNREACHABLE : byMessage);
 }
 
 /** A failure with a known cure prints the cure, and any other prints in full. */

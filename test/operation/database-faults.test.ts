@@ -73,6 +73,12 @@ test('once a query meets a silent network, no other connection from before is tr
   expect((await ping()).rows).toEqual([{ one: 1 }]);
 });
 
+test('PostgreSQL is told to end a connection that outstays its time in the pool', async () => {
+  const { pool } = openImpatiently(await newDatabase());
+  const { rows } = await pool.query('show idle_session_timeout');
+  expect(rows).toEqual([{ idle_session_timeout: '10400ms' }]);
+});
+
 test('neither an idle connection nor a busy thread passes for a silent network', async () => {
   const { pool } = openImpatiently(await newDatabase());
   const backendOf = async (client: Pick<typeof pool, 'query'>) =>

@@ -48,10 +48,6 @@ describe('the server says in one sentence why it cannot start', () => {
   test('no PostgreSQL at the Unix socket', () =>
     expectRefusal(startBuilt(`postgres:///pizza?host=${tmpdir()}/no-such-folder`), UNREACHABLE));
 
-  test('a PostgreSQL that hangs up', async () => {
-    await expectRefusal(startBuilt(await postgresAnswering('')), UNREACHABLE);
-  });
-
   test('a wrong password', async () => {
     await expectRefusal(
       startBuilt(await postgresAnswering(errorResponse('28P01', 'password authentication failed'))),

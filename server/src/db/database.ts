@@ -15,6 +15,7 @@ export interface Database {
 
 const LONG_JOB_MS = 600_000;
 const CONNECT_TIMEOUT_MS = 3_000;
+const IDLE_MS = 10_000;
 const PROBE_AFTER_MS = 5_000;
 
 // Leaves PostgreSQL the time to report a timeout itself, which keeps the connection.
@@ -36,6 +37,9 @@ export function openDatabase(url: string, timeoutMs = LONG_JOB_MS): Database {
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_MS,
+    // PostgreSQL would hold a place for hours for each connection that the network has lost.
+    options: `-c idle_session_timeout=${IDLE_MS + timeoutMs}`,
     // A long job learns from TCP's probes that the other end is gone, well before its timeout.
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_MS,
