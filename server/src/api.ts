@@ -7,6 +7,7 @@ import { catalogRoutes } from './catalog/routes';
 import { checkRoutes } from './checks/routes';
 import { curationRoutes } from './curation/routes';
 import { guardRoutes } from './http/access';
+import { slowingFloods } from './http/floods';
 import { describeRoutes, FILE_TYPE } from './http/openapi';
 import { shedOverload } from './http/overload';
 import { notFound } from './http/refusals';
@@ -38,7 +39,7 @@ export function apiOf(services: Services, sheetWorker: SheetWorker): FastifyPlug
 
     const route = routeOn(api);
     catalogRoutes(route, services);
-    signInRoutes(route, services);
+    signInRoutes(slowingFloods(route), services);
     accountRoutes(route, services);
     ratingRoutes(route, services);
     checkRoutes(route, services);
