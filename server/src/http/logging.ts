@@ -25,6 +25,7 @@ export function loggerOptions(stream: LogStream): FastifyServerOptions['logger']
         code: errorCode(error),
         message: withoutAddresses(error.message),
         stack: withoutAddresses(error.stack ?? ''),
+        ...(error.cause instanceof Error && { cause: withoutAddresses(error.cause.message) }),
       }),
     },
   };
