@@ -33,7 +33,7 @@ const ADVICE_BY_MESSAGE: [RegExp, string][] = [
   ],
 ];
 
-function adviceFor(error: unknown): string | undefined {
+export function adviceFor(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   if (error instanceof OperatorError) return error.message;
   const byMessage = ADVICE_BY_MESSAGE.find(([sign]) => sign.test(error.message))?.[1];

@@ -1,5 +1,8 @@
 import { createServer, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
+import { withDatabase } from '@pizza/server/db/database';
+import { migrate } from '@pizza/server/db/migrate';
+import { adviceFor } from '@pizza/server/operator-error';
 import { freePort, listenOnLoopback } from '../../dev/ports';
 import { afterTest } from '../support/clean-up';
 import { newDatabase, startServer } from '../support/server';
@@ -55,37 +58,12 @@ describe('the server says in one sentence why it cannot start', () => {
     );
   });
 
-  test('a PostgreSQL without the TLS that the address asks for', async () => {
-    await expectRefusal(
-      startBuilt(`${await postgresAnswering('N')}?sslmode=verify-full`),
-      'Cannot secure the connection to PostgreSQL: check sslmode and sslrootcert in DATABASE_URL.',
-    );
-  });
-
-  test('a database that does not exist', async () => {
-    const url = new URL(await newDatabase());
-    url.pathname += '_missing';
-    await expectRefusal(
-      startBuilt(url.href),
-      'The database that DATABASE_URL names does not exist: create it with `createdb`.',
-    );
-  });
-
   test('a database of samples', async () => {
     const { db, databaseUrl } = await startServer();
     await db.updateTable('installation').set({ holdsSamples: true }).execute();
     await expectRefusal(
       startBuilt(databaseUrl),
       'This database holds sample data: set DATABASE_URL to a new one.',
-    );
-  });
-
-  test('a database that a newer release has migrated', async () => {
-    const { pool, databaseUrl } = await startServer();
-    await pool.query(`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00Z')`);
-    await expectRefusal(
-      startBuilt(databaseUrl),
-      'A newer release has migrated this database: run that release, or restore a backup.',
     );
   });
 
@@ -99,6 +77,32 @@ describe('the server says in one sentence why it cannot start', () => {
       startBuilt(databaseUrl, { APP_SECRET: 'another secret, and just as long as the first' }),
       'Set APP_SECRET to the secret that this database was first used with.',
     );
+  });
+});
+
+// These take the same way out as those above, so they are spared a process each.
+describe('a rarer failure has its sentence too', () => {
+  const adviceOn = (url: string) => withDatabase(url, ({ db }) => migrate(db)).catch(adviceFor);
+
+  test.each([
+    ['hangs up', '', UNREACHABLE],
+    ['has no such database', errorResponse('3D000', 'no database'), 'create it with `createdb`'],
+    ['is full', errorResponse('53300', 'too many clients'), 'raise max_connections'],
+  ])('a PostgreSQL that %s', async (_, answer, advice) => {
+    expect(await adviceOn(await postgresAnswering(answer))).toContain(advice);
+  });
+
+  test('a PostgreSQL without the TLS that the address asks for', async () => {
+    const url = `${await postgresAnswering('N')}?sslmode=verify-full`;
+    expect(await adviceOn(url)).toContain('check sslmode');
+  });
+
+  test('a database that a newer release has migrated', async () => {
+    const url = await newDatabase();
+    await withDatabase(url, ({ pool }) =>
+      pool.query(`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00Z')`),
+    );
+    expect(await adviceOn(url)).toContain('A newer release has migrated this database');
   });
 });
 
