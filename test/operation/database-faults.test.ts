@@ -67,9 +67,11 @@ test('once a query meets a silent network, no other connection from before is tr
 
   link.fail('silence');
   link.restore();
+  const late = sleep(TIMEOUT_MS).then(ping).catch(isDatabaseUnavailable);
   expect(await ping().catch(isDatabaseUnavailable)).toBe(true);
   await sleep(0);
   expect(pool.totalCount).toBe(0);
+  expect(await late).toBe(true);
   expect((await ping()).rows).toEqual([{ one: 1 }]);
 });
 
