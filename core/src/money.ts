@@ -1,8 +1,9 @@
+import { withCommas } from './words';
 import { read, refuse, type Reading } from './reading';
 
-/** "$1,234.50". Written out because Intl formatters are slow on phones and this runs per row. */
+/** "$1,234.50" */
 export function formatCents(cents: number): string {
-  const dollars = plainDollars(Math.abs(cents)).replace(/\B(?=(\d{3})+\.)/g, ',');
+  const dollars = withCommas(plainDollars(Math.abs(cents)));
   return `${cents < 0 ? '−' : ''}$${dollars}`;
 }
 

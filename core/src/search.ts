@@ -4,7 +4,7 @@ export function searchable(text: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’‘`´ʼ]/g, '')
-    .replace(/[^\p{L}\p{N}&]+/gu, ' ')
+    .replace(/[^a-z\d&\u00df-\u1fff\u3040-\ud7ff]+/g, ' ')
     .trim();
 }
 

@@ -1,6 +1,6 @@
 import type { Menu } from '@pizza/core/catalog/catalog';
-import { freshnessOf, isDoubtful } from '@pizza/core/prices/freshness';
 import { PRICES_MAY_CHANGE, type PriceEntry } from '@pizza/core/prices/price-entry';
+import { cheapestFirst } from '@pizza/core/prices/price-index';
 import { matchesSearch } from '@pizza/core/search';
 import { useState, type ReactNode } from 'react';
 import { useOpenAsScout } from '../account/use-member';
@@ -43,11 +43,9 @@ export function PlacePrices({ menu: { place, prices } }: { menu: Menu }): ReactN
   const now = useNow();
   const openAsScout = useOpenAsScout();
   const [search, setSearch] = useState('');
-  const doubt = ({ refreshedAt }: PriceEntry): number =>
-    Number(isDoubtful(freshnessOf(refreshedAt, now)));
-  const shown = prices
-    .filter(({ item, size }) => !search || matchesSearch(`${item.name} ${size.label}`, search))
-    .sort((a, b) => a.priceCents - b.priceCents || doubt(a) - doubt(b));
+  const shown = cheapestFirst(prices, now).filter(
+    ({ item, size }) => !search || matchesSearch(`${item.name} ${size.label}`, search),
+  );
 
   return (
     <Section

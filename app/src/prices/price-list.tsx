@@ -1,5 +1,4 @@
 import type { PriceEntry } from '@pizza/core/prices/price-entry';
-import type { IndexedPrice } from '@pizza/core/prices/price-index';
 import type { PriceList as Listing } from '@pizza/core/prices/price-list';
 import { useScrollToTop } from '@react-navigation/native';
 import {
@@ -72,16 +71,19 @@ interface Props {
 }
 
 export function PriceList({ listing, question, header, empty }: Props): ReactNode {
-  const list = useRef<FlatList<IndexedPrice>>(null);
+  const list = useRef<FlatList<number>>(null);
   const averages = useQualityAverages();
   const [openId, setOpenId] = useState<number | null>(null);
   const toggle = useCallback((id: number) => setOpenId((open) => (open === id ? null : id)), []);
+  const [scrolledFor, setScrolledFor] = useState('');
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  const isScrolled = scrolledFor === question;
+  const mustReturn = scrolledFor !== '' && !isScrolled;
+  useEffect(() => {
+    if (mustReturn) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [mustReturn]);
 
-  const { rows, matches, branchCounts } = listing;
-  const branchesOf = (fold: number): PriceEntry[] =>
-    matches.filter((match) => match.fold === fold).map(({ entry }) => entry);
+  const { rows, entryAt, branchCountAt, branchesAt } = listing;
   return (
     <FlatList
       ref={list}
@@ -89,11 +91,11 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
       data={rows}
       // Keyed by position, a row is rewritten on each key that is typed, not torn down and rebuilt.
       keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: { entry, fold } }) => (
+      renderItem={({ item: row }) => (
         <Fold
-          entry={entry}
-          branchCount={branchCounts[fold]}
-          branches={entry.id === openId && branchCounts[fold] > 1 ? branchesOf(fold) : null}
+          entry={entryAt(row)}
+          branchCount={branchCountAt(row)}
+          branches={entryAt(row).id === openId && branchCountAt(row) > 1 ? branchesAt(row) : null}
           averages={averages}
           onToggle={toggle}
         />
@@ -101,7 +103,12 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl()}
-      windowSize={5}
+      // Until the list is scrolled, only the rows in view are drawn, so that a key redraws few.
+      initialNumToRender={7}
+      windowSize={isScrolled ? 7 : 1.2}
+      onScroll={({ nativeEvent }) =>
+        setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : '')
+      }
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -1,8 +1,9 @@
 import type { Catalog } from '@pizza/core/catalog/catalog';
+import type { Place } from '@pizza/core/places/place';
 import { PRICES_MAY_CHANGE } from '@pizza/core/prices/price-entry';
 import { indexPrices } from '@pizza/core/prices/price-index';
 import { listPrices } from '@pizza/core/prices/price-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
 import { DropsBanner } from '../favorites/drops-banner';
@@ -17,6 +18,8 @@ import { Text } from '../ui/text';
 import { space, themed, useIsWide } from '../ui/theme';
 import { NO_FILTERS, PriceFilters } from './price-filters';
 import { PriceList } from './price-list';
+
+const TYPING_PAUSE_MS = 400;
 
 export function PricesScreen(): ReactNode {
   const catalog = useCatalog();
@@ -58,6 +61,16 @@ function NoPrices({
   );
 }
 
+/** Waits for a pause in the typing before it redraws, so that it never delays a key. */
+function TrailingMap({ places }: { places: Place[] }): ReactNode {
+  const [drawn, setDrawn] = useState(places);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(places), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [places]);
+  return <PlacesMap places={drawn} />;
+}
+
 function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
@@ -71,12 +84,6 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const listing = useMemo(
     () => listPrices(index, { ...filters, search, type, origin, radiusMiles }),
     [index, filters, search, type, origin, radiusMiles],
-  );
-  // The map may trail the list by a moment, so that it never delays a key.
-  const mapped = useDeferredValue(isWide ? listing.matches : null);
-  const places = useMemo(
-    () => mapped && [...new Set(mapped.map(({ entry }) => entry.place))],
-    [mapped],
   );
 
   function clear(): void {
@@ -100,7 +107,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
           empty={<NoPrices isFiltered={isFiltered && catalog.prices.length > 0} onClear={clear} />}
         />
       </View>
-      {places && <PlacesMap places={places} />}
+      {isWide && <TrailingMap places={listing.places} />}
     </View>
   );
 }

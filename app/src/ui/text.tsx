@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TYPE, useColors, type Tone } from './theme';
+import { themed, TYPE, type Tone } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -8,8 +8,8 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props): ReactNode {
-  const color = useColors()[tone];
-  return <NativeText style={[styles.text, styles[variant], { color }, style]} {...props} />;
+  const tones = useTones();
+  return <NativeText style={[styles.text, styles[variant], tones[tone], style]} {...props} />;
 }
 
 /** The title of a part of a screen. The screen's own title is in its header. */
@@ -18,3 +18,8 @@ export function Heading(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1 } });
+
+// Made ahead, since on the web a style written inline is compiled again at every render.
+const useTones = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);

@@ -5,7 +5,7 @@ import { byPlaceName } from '../places/nearby';
 import { chainKey, type Place } from '../places/place';
 import { searchable } from '../search';
 import { centsPerSlice } from '../value/portions';
-import { freshnessOf, isDoubtful, type Freshness } from './freshness';
+import { freshnessOf, isDoubtful } from './freshness';
 import {
   CATEGORY_LABELS,
   MAX_PRICE_CENTS,
@@ -14,33 +14,33 @@ import {
   type Size,
 } from './price-entry';
 
-/** A price with all that searching, folding and sorting need worked out ahead of the first key. */
-export interface IndexedPrice {
-  entry: PriceEntry;
-  freshness: Freshness;
-  text: string;
-  /** Shared by the identical prices of a chain's branches, and by no others. */
-  fold: number;
-  /** Whole numbers that sort in rising order. */
-  price: number;
-  age: number;
-  value: number;
-}
-
 export interface IndexedMenu {
   place: Place;
   text: string;
-  /** Cheapest first. */
-  prices: IndexedPrice[];
+  /** Its rows run from `start` up to `end`, cheapest first. */
+  start: number;
+  end: number;
 }
 
+/**
+ * All that searching, folding and sorting need, worked out ahead of the first key. A row is a
+ * position in `entries`, and each typed array holds one number for every row.
+ */
 export interface PriceIndex {
   /** By name. */
   menus: IndexedMenu[];
-  foldCount: number;
+  entries: PriceEntry[];
+  items: { item: Item; text: string }[];
+  sizes: { text: string }[];
+  itemOf: Uint32Array;
+  sizeOf: Uint32Array;
+  /** The first row of the same price at the chain's branches. Rows that share it fold into one. */
+  foldOf: Uint32Array;
+  /** Sort keys, each below 2,100,000,000. */
+  keys: Record<'price' | 'value' | 'freshness', Uint32Array>;
 }
 
-const UNKNOWN_AGE = 40_000;
+const UNKNOWN_AGE = 20_000;
 const WORST_VALUE = 100_000_000;
 
 /** As fine as the row's "refreshed … ago" and no finer, so that equal ages sort by price. */
@@ -58,55 +58,68 @@ function valueRank(entry: PriceEntry): number {
   return WORST_VALUE * (entry.item.isMeal ? 2 : 3) + entry.priceCents;
 }
 
-export function indexPrices(catalog: Catalog, now: number): PriceIndex {
-  let foldCount = 0;
-  const foldOf = memoize<string, number>(() => foldCount++);
-  // Short stand-ins for the parts that prices share keep the folds' keys cheap to build and compare.
-  let partCount = 0;
-  const numberOf = memoize<string, number>(() => partCount++);
-  const part = (text: string): { text: string; number: number } => ({
-    text: searchable(text),
-    number: numberOf(text.toLowerCase()),
-  });
-  const itemPart = memoize(({ name, category }: Item) =>
-    part(`${name} ${CATEGORY_LABELS[category]}`),
-  );
-  const sizePart = memoize(({ label }: Size) => part(label));
-  const dealNumber = memoize((deal: object) => numberOf(JSON.stringify(deal).toLowerCase()));
+/** Among equals, a price that we trust comes before one that we doubt. */
+function doubtRank({ refreshedAt }: PriceEntry, now: number): number {
+  return isDoubtful(freshnessOf(refreshedAt, now)) ? 1 : 0;
+}
 
-  function indexPrice(entry: PriceEntry, chain: number | null): IndexedPrice {
-    const item = itemPart(entry.item);
-    const size = sizePart(entry.size);
-    const freshness = freshnessOf(entry.refreshedAt, now);
-    const doubt = isDoubtful(freshness) ? 1 : 0;
-    const price = entry.priceCents * 2 + doubt;
-    const value = valueRank(entry) * 2 + doubt;
-    const fold =
-      chain === null
-        ? foldCount++
-        : foldOf(
-            [
-              chain,
-              item.number,
-              size.number,
-              dealNumber(entry.deal),
-              price,
-              value,
-              freshness,
-            ].join(),
-          );
-    const age = ageRank(entry.refreshedAt, now) * (MAX_PRICE_CENTS + 1) + entry.priceCents;
-    return { entry, freshness, text: `${item.text} ${size.text}`, fold, price, age, value };
+export function cheapestFirst(prices: readonly PriceEntry[], now: number): PriceEntry[] {
+  return [...prices].sort(
+    (a, b) => a.priceCents - b.priceCents || doubtRank(a, now) - doubtRank(b, now),
+  );
+}
+
+/** What must be the same for two branches' prices to fold. */
+function foldKey(
+  { place, item, size, deal, priceCents, refreshedAt }: PriceEntry,
+  now: number,
+): string {
+  const offer = `${item.name}\n${size.label}\n${JSON.stringify(deal)}`.toLowerCase();
+  return `${chainKey(place)}\n${offer} ${item.category} ${size.areaSqIn} ${priceCents} ${freshnessOf(refreshedAt, now)}`;
+}
+
+export function indexPrices(catalog: Catalog, now: number): PriceIndex {
+  const column = (): Uint32Array => new Uint32Array(catalog.prices.length);
+  const index: PriceIndex = {
+    menus: [],
+    entries: [],
+    items: [],
+    sizes: [],
+    itemOf: column(),
+    sizeOf: column(),
+    foldOf: column(),
+    keys: { price: column(), value: column(), freshness: column() },
+  };
+  const { entries, keys } = index;
+  const itemNumber = memoize((item: Item) => {
+    const text = searchable(`${item.name} ${CATEGORY_LABELS[item.category]}`);
+    return index.items.push({ item, text }) - 1;
+  });
+  const sizeNumber = memoize(
+    ({ label }: Size) => index.sizes.push({ text: searchable(label) }) - 1,
+  );
+  const firstRowLike = memoize(
+    (row: number) => row,
+    (row) => foldKey(entries[row], now),
+  );
+
+  function addRow(entry: PriceEntry): void {
+    const row = entries.push(entry) - 1;
+    index.itemOf[row] = itemNumber(entry.item);
+    index.sizeOf[row] = sizeNumber(entry.size);
+    index.foldOf[row] = entry.place.chainName === null ? row : firstRowLike(row);
+    const doubt = doubtRank(entry, now);
+    keys.price[row] = entry.priceCents * 2 + doubt;
+    keys.value[row] = valueRank(entry) * 2 + doubt;
+    keys.freshness[row] =
+      ageRank(entry.refreshedAt, now) * (MAX_PRICE_CENTS + 1) + entry.priceCents;
   }
 
-  const menus = [...catalog.menus.values()].sort(byPlaceName).map(({ place, prices }) => {
-    const key = chainKey(place);
-    const chain = key === null ? null : numberOf(key);
-    return {
-      place,
-      text: searchable(`${place.name} ${place.chainName ?? ''}`),
-      prices: prices.map((entry) => indexPrice(entry, chain)).sort((a, b) => a.price - b.price),
-    };
-  });
-  return { menus, foldCount };
+  for (const { place, prices } of [...catalog.menus.values()].sort(byPlaceName)) {
+    const start = entries.length;
+    cheapestFirst(prices, now).forEach(addRow);
+    const text = searchable(`${place.name} ${place.chainName ?? ''}`);
+    index.menus.push({ place, text, start, end: entries.length });
+  }
+  return index;
 }

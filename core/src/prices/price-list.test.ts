@@ -15,11 +15,11 @@ function list(prices, query = {}) {
     origin: null,
     radiusMiles: null,
   };
-  const { rows, branchCounts } = listPrices(indexPrices(catalogOf(prices), NOW), {
+  const { rows, entryAt, branchCountAt } = listPrices(indexPrices(catalogOf(prices), NOW), {
     ...everything,
     ...query,
   });
-  return rows.map(({ entry, fold }) => ({ ...entry, branches: branchCounts[fold] }));
+  return [...rows].map((row) => ({ ...entryAt(row), branches: branchCountAt(row) }));
 }
 const names = (prices, query?) => list(prices, query).map(({ item }) => item.name);
 

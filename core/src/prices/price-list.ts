@@ -1,8 +1,9 @@
 import { withinReach, type Reach, type TypeFilter } from '../places/nearby';
+import type { Place } from '../places/place';
 import { searchWords } from '../search';
 import type { Kind } from '../value/kinds';
-import type { Category } from './price-entry';
-import type { IndexedPrice, PriceIndex } from './price-index';
+import type { Category, PriceEntry } from './price-entry';
+import type { PriceIndex } from './price-index';
 
 export const SORTS = ['price', 'value', 'distance', 'freshness'] as const;
 
@@ -18,55 +19,96 @@ export interface PriceQuery extends Reach {
 }
 
 export interface PriceList {
-  /** One for each fold: the price at the nearest branch that matches. */
-  rows: IndexedPrice[];
-  /** Every price that matches, folded or not, nearest first. */
-  matches: IndexedPrice[];
-  /** How many matching branches each fold has. */
-  branchCounts: Uint32Array;
+  /** One row of the index for each fold: that of the nearest branch that matches. */
+  rows: Uint32Array;
+  /** The places that have a match. */
+  places: Place[];
+  entryAt: (row: number) => PriceEntry;
+  branchCountAt: (row: number) => number;
+  /** The same price at each branch that matches, nearest first. */
+  branchesAt: (row: number) => PriceEntry[];
 }
 
-const SORT_KEYS = { price: 'price', value: 'value', freshness: 'age' } as const;
+// This runs on every key, in an engine with no JIT, hence the typed arrays and plain loops.
 
-// The loops here are plain ones because a phone's engine has no JIT, and they run on every key.
+// Each word of the search is one bit, which a row's item, size or place may supply. The lowest bit
+// is the category and kind filters', which only its item can.
+const PASSES_FILTERS = 1;
+const MAX_WORDS = 29;
 
-function findMatches(index: PriceIndex, query: PriceQuery): IndexedPrice[] {
+function wordBits(texts: readonly { text: string }[], words: string[]): Int32Array {
+  const bits = new Int32Array(texts.length);
+  words.forEach((word, position) => {
+    for (let at = 0; at < texts.length; at++)
+      if (texts[at].text.includes(word)) bits[at] |= 2 << position;
+  });
+  return bits;
+}
+
+/** The rows that match, from the nearest place to the farthest. */
+function findMatches(
+  index: PriceIndex,
+  query: PriceQuery,
+): { matches: Uint32Array; places: Place[] } {
+  const { items, itemOf, sizeOf } = index;
   const { category, kind } = query;
-  const words = searchWords(query.search);
-  const matches: IndexedPrice[] = [];
-  for (const { text, prices } of withinReach(index.menus, query, query.type)) {
-    const itemWords = words.filter((word) => !text.includes(word));
-    const wordCount = itemWords.length;
-    for (let at = 0; at < prices.length; at++) {
-      const price = prices[at];
-      if (category !== null && price.entry.item.category !== category) continue;
-      if (kind !== null && !price.entry.item.kinds.includes(kind)) continue;
-      let found = 0;
-      while (found < wordCount && price.text.includes(itemWords[found])) found++;
-      if (found === wordCount) matches.push(price);
-    }
+  const words = searchWords(query.search).slice(0, MAX_WORDS);
+  const allBits = (2 << words.length) - 1;
+  const menus = withinReach(index.menus, query, query.type);
+  const [itemBits, sizeBits, menuBits] = [items, index.sizes, menus].map((texts) =>
+    wordBits(texts, words),
+  );
+  for (let at = 0; at < items.length; at++) {
+    if (category !== null && items[at].item.category !== category) continue;
+    if (kind === null || items[at].item.kinds.includes(kind)) itemBits[at] |= PASSES_FILTERS;
   }
-  return matches;
+
+  const matches = new Uint32Array(itemOf.length);
+  const places: Place[] = [];
+  let count = 0;
+  for (let at = 0; at < menus.length; at++) {
+    const { place, start, end } = menus[at];
+    const [placeBits, countBefore] = [menuBits[at], count];
+    for (let row = start; row < end; row++) {
+      if ((placeBits | itemBits[itemOf[row]] | sizeBits[sizeOf[row]]) === allBits)
+        matches[count++] = row;
+    }
+    if (count > countBefore) places.push(place);
+  }
+  return { matches: matches.subarray(0, count), places };
 }
 
-/** A stable sort that packs key and position into one number, so the engine's native sort does the work. */
-function sortBy(rows: IndexedPrice[], key: 'price' | 'value' | 'age'): IndexedPrice[] {
+/**
+ * A stable sort with no comparison function to call. Position and key become the low and high
+ * halves of a float, and positive floats sort as their bits do.
+ */
+function sortBy(rows: Uint32Array, keys: Uint32Array): Uint32Array {
   const count = rows.length;
-  const packed = new Float64Array(count);
-  for (let at = 0; at < count; at++) packed[at] = rows[at][key] * count + at;
-  packed.sort();
-  const sorted = rows.slice();
-  for (let at = 0; at < count; at++) sorted[at] = rows[packed[at] % count];
+  const halves = new Uint32Array(count * 2);
+  for (let at = 0; at < count; at++) {
+    halves[at * 2] = at;
+    halves[at * 2 + 1] = keys[rows[at]];
+  }
+  new Float64Array(halves.buffer).sort();
+  const sorted = new Uint32Array(count);
+  for (let at = 0; at < count; at++) sorted[at] = rows[halves[at * 2]];
   return sorted;
 }
 
 export function listPrices(index: PriceIndex, query: PriceQuery): PriceList {
-  const matches = findMatches(index, query);
-  const branchCounts = new Uint32Array(index.foldCount);
-  const nearest: IndexedPrice[] = [];
-  for (let at = 0; at < matches.length; at++) {
-    if (branchCounts[matches[at].fold]++ === 0) nearest.push(matches[at]);
-  }
-  const rows = query.sort === 'distance' ? nearest : sortBy(nearest, SORT_KEYS[query.sort]);
-  return { rows, matches, branchCounts };
+  const { entries, foldOf } = index;
+  const { matches, places } = findMatches(index, query);
+  const branchCounts = new Uint32Array(entries.length);
+  const nearest = matches.filter((row) => branchCounts[foldOf[row]]++ === 0);
+  return {
+    rows: query.sort === 'distance' ? nearest : sortBy(nearest, index.keys[query.sort]),
+    places,
+    entryAt: (row) => entries[row],
+    branchCountAt: (row) => branchCounts[foldOf[row]],
+    branchesAt: (row) =>
+      Array.from(
+        matches.filter((match) => foldOf[match] === foldOf[row]),
+        (match) => entries[match],
+      ),
+  };
 }
