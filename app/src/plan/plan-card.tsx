@@ -2,7 +2,7 @@ import { formatMiles } from '@pizza/core/county/distance';
 import { formatCents } from '@pizza/core/money';
 import type { Plan } from '@pizza/core/plan/plans';
 import { describeDeal } from '@pizza/core/prices/deal';
-import { CONFIRM_TOTAL } from '@pizza/core/prices/price-entry';
+import { CONFIRM_TOTAL, nameWithoutSize } from '@pizza/core/prices/price-entry';
 import { isHot } from '@pizza/core/value/tax';
 import { counted, dotted } from '@pizza/core/words';
 import { memo, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ function OrderLine({ entry, quantity }: Plan['lines'][number]): ReactNode {
   return (
     <Row style={styles.spread}>
       <Stack gap="none" fill>
-        <Text variant="label">{`${quantity} × ${entry.item.name}`}</Text>
+        <Text variant="label">{`${quantity} × ${nameWithoutSize(entry)}`}</Text>
         <Text variant="caption" tone="muted">
           {dotted(
             entry.size.label,

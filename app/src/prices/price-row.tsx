@@ -1,7 +1,7 @@
 import { formatCents } from '@pizza/core/money';
 import { describeDeal } from '@pizza/core/prices/deal';
 import { freshnessOf, isDoubtful } from '@pizza/core/prices/freshness';
-import type { PriceEntry } from '@pizza/core/prices/price-entry';
+import { nameWithoutSize, type PriceEntry } from '@pizza/core/prices/price-entry';
 import { describeValue } from '@pizza/core/value/portions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,9 +29,13 @@ export function PriceRow({ entry, children, ...props }: Props): ReactNode {
     <Touchable testID="price-row" style={[styles.row, isGreyed && styles.greyed]} {...props}>
       <View style={styles.words}>
         <Text variant="strong" tone={tone}>
-          {entry.item.name}
-          {entry.size.label !== '' && !entry.item.name.includes(entry.size.label) && (
-            <Text variant="small" tone="muted" style={styles.size}>{`  ${entry.size.label}`}</Text>
+          {nameWithoutSize(entry)}
+          {entry.size.label !== '' && (
+            <Text
+              variant="small"
+              tone="muted"
+              style={styles.size}
+            >{`  ${entry.size.label.replace(/(?<=\d) /, '\u00A0')}`}</Text>
           )}
         </Text>
         {children}

@@ -60,3 +60,17 @@ export interface PriceEntry {
   refreshedAt: number | null;
   confirmedByScouts: boolean;
 }
+
+const plainSize = (text: string): string =>
+  text.toLowerCase().replace(/\d*\.\d+/g, (number) => String(Number(number)));
+
+/** Stores often end a name with its size ("Cheese Pizza, 30.20 oz"), which need not be shown twice. */
+export function nameWithoutSize({
+  item: { name },
+  size,
+}: Pick<PriceEntry, 'item' | 'size'>): string {
+  const comma = name.lastIndexOf(', ');
+  return comma > 0 && plainSize(name.slice(comma + 2)) === plainSize(size.label)
+    ? name.slice(0, comma)
+    : name;
+}
