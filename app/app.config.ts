@@ -73,6 +73,7 @@ const config: ExpoConfig = {
       data: SHARED_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
   },
+  extra: { eas: { projectId: settings.EAS_PROJECT_ID } },
   web: { output: 'single', name: 'Fairfax Pizza Prices' },
   plugins: [
     [
