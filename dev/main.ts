@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import proxy from '@fastify/http-proxy';
 import { keyedHash } from '@pizza/server/accounts/keyed-hash';
-import { openDatabase } from '@pizza/server/db/database';
+import { openDatabase, withDatabase } from '@pizza/server/db/database';
 import { holdsSamples } from '@pizza/server/db/installation';
 import { migrate } from '@pizza/server/db/migrate';
 import { OperatorError, runCommand } from '@pizza/server/operator-error';
@@ -57,13 +57,14 @@ runCommand(async () => {
   const url = `http://${host}:${settings.PORT}`;
 
   if (!(await listDatabases()).includes(DATABASE)) await createDatabase(DATABASE);
-  const database = openDatabase(settings.DATABASE_URL);
-  await migrate(database.db);
-  if (!(await holdsSamples(database.db))) await addSamples(database.db, keyedHash(APP_SECRET));
+  await withDatabase(settings.DATABASE_URL, async ({ db }) => {
+    await migrate(db);
+    if (!(await holdsSamples(db))) await addSamples(db, keyedHash(APP_SECRET));
+  });
 
   const bundlerPort = await freePort();
   const server = await buildServer({
-    ...database,
+    ...openDatabase(settings.DATABASE_URL, settings.QUERY_TIMEOUT_MS),
     settings: { ...settings, PUBLIC_URL: url },
     mailer: printingMailbox,
     geocoder: addressFileGeocoder,

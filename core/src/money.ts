@@ -1,5 +1,5 @@
-import { withCommas } from './words';
 import { read, refuse, type Reading } from './reading';
+import { withCommas } from './words';
 
 /** "$1,234.50" */
 export function formatCents(cents: number): string {

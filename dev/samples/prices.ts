@@ -63,7 +63,7 @@ export function samplePrices(place: PlaceFields, now: number): PriceFields[] {
   const restaurantSource = place.chainName ? 'chain_site' : 'public_menu';
   return (isGrocery ? shelfDishes(place.name) : hotDishes(now))
     .filter(([, category, , dollars]) =>
-      menu.chance(category === 'slice' || dollars < 4 ? 0.25 : 0.76),
+      menu.chance(category === 'slice' || dollars < 4 ? 0.25 : 0.82),
     )
     .map(([itemName, category, sizeLabel, dollars, more]) => ({
       ...PRICE_DEFAULTS,

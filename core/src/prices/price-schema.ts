@@ -38,8 +38,12 @@ export const priceFieldsSchema = z.object({
   sourceNote: line(200).min(1).nullable(),
   refreshedAt: z.iso
     .datetime({ offset: true, error: 'Enter a date.' })
-    .regex(/^20/, 'Enter a date in this century.')
-    .pipe(z.string().overwrite((moment) => new Date(moment).toISOString()))
+    .pipe(
+      z
+        .string()
+        .overwrite((moment) => new Date(moment).toISOString())
+        .regex(/^20/, 'Enter a date in this century.'),
+    )
     .nullable(),
   deal: dealSchema,
   // The curator's corrections. While they are null, the label and the name are read instead.

@@ -3,6 +3,7 @@ import type { Parts } from '../services';
 import { coalesce } from './coalesce';
 import { packCatalog, type PackedCatalog } from './pack-catalog';
 import { placeJson } from './place-json';
+import { catalogReader } from './read-catalog';
 
 const VERSION = {
   name: 'catalog-version',
@@ -22,13 +23,15 @@ export function catalogCache({ db, pool, now }: Parts): CatalogCache {
   const currentVersion = coalesce(
     async () => (await pool.query<{ version: string }>(VERSION)).rows[0].version,
   );
+  const readCatalog = catalogReader();
   let packed: { version: string; catalog: PackedCatalog } | null = null;
   let places = { edition: '', replies: new Map<string, Buffer>() };
 
   return {
     catalog: coalesce(async () => {
       const version = await currentVersion();
-      if (packed?.version !== version) packed = { version, catalog: await packCatalog(db) };
+      if (packed?.version !== version)
+        packed = { version, catalog: await packCatalog(db, readCatalog) };
       return packed.catalog;
     }),
 

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import type { CatalogDocument } from '@pizza/core/catalog/document';
 import type { Db } from '../db/database';
-import { readCatalog } from './read-catalog';
+import { catalogReader } from './read-catalog';
 
 export interface PackedCatalog {
   etag: string;
@@ -17,7 +17,7 @@ const gzip = promisify(zlib.gzip);
 // The top qualities save a tenth of the bytes but take ten times as long, while requests wait.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
 
-export async function packCatalog(db: Db): Promise<PackedCatalog> {
+export async function packCatalog(db: Db, readCatalog = catalogReader()): Promise<PackedCatalog> {
   const content = await db.transaction().setIsolationLevel('repeatable read').execute(readCatalog);
   // A hash of the content is the same on every server, and stays put when a write changes nothing.
   const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 24);

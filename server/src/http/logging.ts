@@ -9,7 +9,7 @@ const SLOW_MS = 1_000;
 
 // Mail servers and sockets quote e-mail and IP addresses in their errors.
 const ADDRESSES =
-  /[^\s<>"'(/]+@[\w.-]+|\b\d{1,3}(\.\d{1,3}){3}\b|[\da-f:]*::[\da-f:]*|([\da-f]{1,4}:){7}[\da-f]{1,4}/gi;
+  /[^\s<>"(/]+@[\w.-]+|\b\d{1,3}(\.\d{1,3}){3}\b|[\da-f:]*::[\da-f:]*|([\da-f]{1,4}:){7}[\da-f]{1,4}/gi;
 
 const withoutAddresses = (text: string): string =>
   text.slice(0, 4_000).replace(ADDRESSES, '[address]');
