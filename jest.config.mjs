@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // Far from the county's, so that nothing passes by relying on the machine's zone.
 process.env.TZ = 'UTC';
 
@@ -50,7 +52,8 @@ function onPhone(platform) {
 
 export default {
   testTimeout: 90_000,
-  maxWorkers: '100%',
+  // One more than the cores, since browser tests spend much of their time waiting.
+  maxWorkers: Math.min(availableParallelism() + 1, 5),
   globalSetup: support('global-setup.mjs'),
   globalTeardown: support('global-teardown.mjs'),
   projects: [

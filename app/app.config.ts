@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   slug: 'fairfax-pizza-prices',
   version: '1.0.0',
   scheme: 'fairfaxpizza',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {

@@ -34,7 +34,7 @@
         display: flex;
       }
       /* Drawn inside, where a panel's edge cannot clip it, and in two tones, to show on any colour. */
-      :focus-visible {
+      :focus-visible:not([role='main']) {
         outline: 2px solid light-dark(#2a1f1a, #f6eee4) !important;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px light-dark(#fffdf9, #17120f);

@@ -1,5 +1,5 @@
 import { launch, startAppServer } from '../support/drivers/driver';
-import { daysAgo } from '../support/fixtures';
+import { daysAgo, PASSWORD } from '../support/fixtures';
 import type { TestServer } from '../support/server';
 
 let server: TestServer;
@@ -90,14 +90,18 @@ test('a second scout’s confirmation refreshes a price, and a curator accepts a
     body: { kind: 'still_right', priceId: price.id, seenCents: 1_200 },
   });
 
-  const member = await server.addMember();
-  const scout = await launch(server, { path: `/prices/${price.id}`, member });
+  const member = await server.addMember({ password: PASSWORD });
+  const scout = await launch(server, { path: `/prices/${price.id}` });
   await scout.sees('Aging');
+  await scout.tap('Still right');
+  await scout.fill('E-mail', member.email);
+  await scout.fill('Password', PASSWORD);
+  await scout.tap('Sign in');
+  await scout.sees('Fresh · Public menu · scouts confirmed just now');
   await scout.tap('Price changed');
   await scout.fill('Price now', '13');
   await scout.tap('Send to a curator');
-  await scout.tap('Still right');
-  await scout.sees('Fresh · Public menu · scouts confirmed just now', '$12.00');
+  await scout.sees('Is this price right?', '$12.00');
 
   const curator = await launch(server, {
     path: '/curator/checks',

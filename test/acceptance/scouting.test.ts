@@ -188,7 +188,7 @@ test('a failed save keeps the form, and leaving it asks first', async () => {
   expect(await app.typedIn('Amount paid')).toBe('9');
   await app.tap('Back');
   await app.tap('Discard');
-  await app.sees('No prices yet for this area.');
+  await app.sees('Community ratings');
 });
 
 test('a guest’s filters mask rude words and hide pending ratings, and change no average', async () => {

@@ -181,11 +181,15 @@ test('a curator who loses a race sees the other’s edit, and keeps their own', 
   await app.fill('Chain', 'little c');
   await app.tap('Little Caesars');
   await app.page.getByRole('group', { name: 'Map' }).click({ position: { x: 400, y: 40 } });
-  await server.db.updateTable('places').set({ phone: '703-555-0199' }).execute();
+  await server.db
+    .updateTable('places')
+    .set({ phone: '703-555-0199', chainName: 'Rival' })
+    .execute();
   await app.tap('Save place');
   await app.sees('Another curator has changed this place');
 
   await app.tap('Show their changes with mine');
+  await app.sees('“Rival” was saved here meanwhile.');
   await app.tap('Save place');
   await app.sees('Place saved.');
   const saved = await server.api('GET /places/:id', { params: branches[0] });

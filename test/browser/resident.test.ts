@@ -59,7 +59,7 @@ test('a plan’s link reproduces it, and the device’s location is in no link, 
   app.page.on('request', (request) => requests.push(request.url(), request.postData()));
   await app.relaunch();
   await app.tap('Plan');
-  await app.tap('10 people');
+  await app.tap('12 people');
   await app.tap('More children');
   await app.sees('0.9 mi', '5 × Cheese');
   await app.tap('Share');
@@ -67,7 +67,7 @@ test('a plan’s link reproduces it, and the device’s location is in no link, 
 
   const link = await app.page.evaluate(() => navigator.clipboard.readText());
   expect(JSON.stringify([link, requests, await app.stored()])).not.toMatch(/38\.91|77\.25/);
-  await (await openInBrowser(server, { path: link })).sees('Cheapest for 11 people', '5 × Cheese');
+  await (await openInBrowser(server, { path: link })).sees('Cheapest for 13 people', '5 × Cheese');
 });
 
 test('the keyboard alone filters, sorts, opens a place and comes back', async () => {
@@ -91,6 +91,9 @@ test('the keyboard alone filters, sorts, opens a place and comes back', async ()
   await app.sees('Community ratings');
   await tabToAndPress('Back', 'Enter');
   await app.sees('Best value');
+  await eventually(async () =>
+    expect(await app.page.locator(':focus').getAttribute('title')).toBe('Acme, Grocery'),
+  );
 });
 
 test('map tiles are asked for with a Referer, and credited', async () => {

@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { NativeDatePicker } from '../../app/src/platform/native/native-date-picker';
 import { NativeMap } from '../../app/src/platform/native/native-map';
 import { serverOrigin } from '../../app/src/platform/native/server-origin';
@@ -47,7 +48,11 @@ test('the map clusters neighbors, zooms in on a cluster, and opens a lone pin', 
 
 test('the date picker gives back the day that was picked', () => {
   const onChange = jest.fn();
-  render(<NativeDatePicker label="Visit date" value="2027-01-07" onChange={onChange} />);
+  render(
+    <SafeAreaInsetsContext value={{ bottom: 0 }}>
+      <NativeDatePicker label="Visit date" value="2027-01-07" onChange={onChange} />
+    </SafeAreaInsetsContext>,
+  );
   fireEvent.press(screen.getByLabelText('Visit date: Jan 7, 2027'));
 
   const picker =

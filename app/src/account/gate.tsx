@@ -1,6 +1,8 @@
 import { mayAccess, type Access } from '@pizza/core/accounts/access';
 import type { Member } from '@pizza/core/accounts/account-schema';
 import { NOT_ALLOWED } from '@pizza/core/api/api-error';
+import { APP_NAME } from '@pizza/core/words';
+import { useRoute } from '@react-navigation/native';
 import { Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lazyScreen } from '../navigation/lazy-screen';
@@ -12,6 +14,8 @@ const SignInFlow = lazyScreen('SignInFlow');
 
 export const SUSPENDED = 'A curator has suspended this account. You can browse, but not post.';
 
+export const WHAT_DELETION_DOES = `Deleting your ${APP_NAME} account removes your sign-in, your nickname, and all your ratings, reports, blocks and price checks, at once and for good.`;
+
 function Barrier({
   member,
   wasAdmitted,
@@ -19,6 +23,7 @@ function Barrier({
   member: Member | null;
   wasAdmitted: boolean;
 }): ReactNode {
+  const purpose = useRoute().name === 'DeleteAccount' ? `${WHAT_DELETION_DOES} ` : '';
   if (member?.nickname) {
     return (
       <EmptyState
@@ -34,7 +39,7 @@ function Barrier({
         reason={
           wasAdmitted
             ? 'Your session has ended. Sign in again, and carry on where you were.'
-            : 'Sign in to continue.'
+            : `${purpose}Sign in to continue.`
         }
       />
     </Suspense>

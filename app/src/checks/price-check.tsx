@@ -1,6 +1,6 @@
 import { CHECK_OUTCOME_LABELS, type CheckOutcome } from '@pizza/core/checks/check';
 import type { PriceEntry } from '@pizza/core/prices/price-entry';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMember, useOpenAsScout, usePostingObstacle } from '../account/use-member';
 import { useStack } from '../navigation/use-stack';
@@ -23,7 +23,20 @@ export function PriceCheck({ entry }: { entry: PriceEntry }): ReactNode {
     onDone: (filed) => setOutcome(filed.outcome),
   });
 
-  const say = (kind: OneTap): void => (isGuest ? stack.navigate('SignIn') : check.run(kind));
+  // A guest's answer waits while they sign in, and is dropped if they come back without.
+  const waiting = useRef<OneTap | null>(null);
+  const onReturn = useEffectEvent(() => {
+    if (waiting.current && !isGuest) check.run(waiting.current);
+    waiting.current = null;
+  });
+  useEffect(() => stack.addListener('focus', () => onReturn()), [stack]);
+
+  function say(kind: OneTap): void {
+    if (!isGuest) return check.run(kind);
+    waiting.current = kind;
+    stack.navigate('SignIn');
+  }
+
   const button = { disabled: obstacle !== null || check.isBusy, style: styles.answer };
   return (
     <Section title="Is this price right?">

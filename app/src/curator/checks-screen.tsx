@@ -2,6 +2,7 @@ import type { OpenCheck } from '@pizza/core/api/checks';
 import type { ReactNode } from 'react';
 import { CheckCard } from '../checks/check-card';
 import { useStack } from '../navigation/use-stack';
+import { ConfirmButton } from '../runtime/confirm-button';
 import { ListScreen } from '../runtime/list-screen';
 import { useRead } from '../runtime/use-read';
 import { useWrite } from '../runtime/use-write';
@@ -9,7 +10,6 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Row } from '../ui/layout';
 import { Failure } from '../ui/notice';
-import { useToast } from '../ui/toast';
 
 export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
   const stack = useStack();
@@ -19,11 +19,6 @@ export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
         params: { id: check.id },
         body: { decision },
       }),
-  });
-  const toast = useToast();
-  const suspend = useWrite({
-    send: (api) => api('PUT /curator/members/:id/suspension', { params: { id: check.memberId } }),
-    onDone: () => toast('Suspended. You can undo this in the moderation log.'),
   });
   return (
     <CheckCard check={check}>
@@ -47,14 +42,17 @@ export function OpenCheckCard({ check }: { check: OpenCheck }): ReactNode {
             onPress={() => stack.navigate('NewPlace', { check: String(check.id) })}
           />
         )}
-        <Button
-          variant="quiet"
+        <ConfirmButton
           label="Suspend scout"
-          isBusy={suspend.isBusy}
-          onPress={suspend.run}
+          question={`Suspend ${check.nickname}?`}
+          consequence="They can no longer post, and their price checks stop counting. The moderation log can undo it."
+          action="Suspend"
+          send={(api) =>
+            api('PUT /curator/members/:id/suspension', { params: { id: check.memberId } })
+          }
         />
       </Row>
-      <Failure message={decide.failure ?? suspend.failure} />
+      <Failure message={decide.failure} />
     </CheckCard>
   );
 }

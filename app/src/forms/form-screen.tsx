@@ -1,6 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { useStack } from '../navigation/use-stack';
+import { useRuntime } from '../runtime/runtime';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Failure, Notice } from '../ui/notice';
@@ -43,6 +44,8 @@ export function LeaveGuard({
 }: Pick<Saving, 'isDirty'> & Partial<Saving>): ReactNode {
   const stack = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const { askBeforeClosing } = useRuntime().platform;
+  useEffect(() => (isDirty ? askBeforeClosing?.() : undefined), [isDirty, askBeforeClosing]);
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isFinished?.() ? stack.dispatch(action) : setLeaving(action),
   );

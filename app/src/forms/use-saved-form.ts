@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isRefusal } from '@pizza/core/api/api-error';
+import equal from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   get,
@@ -38,6 +39,15 @@ export interface Saving {
 export type SavedForm<Typed extends FieldValues, Checked> = UseFormReturn<Typed, unknown, Checked> &
   Saving;
 
+/** The dotted name of each field, such as "deal.code". */
+function leavesOf(values: object): string[] {
+  return Object.entries(values).flatMap(([name, value]: [string, unknown]) =>
+    value instanceof Object && !Array.isArray(value)
+      ? leavesOf(value).map((leaf) => `${name}.${leaf}`)
+      : name,
+  );
+}
+
 /** A form that is checked by a schema and sent to the server. It keeps what was typed, come what may. */
 export function useSavedForm<Typed extends FieldValues, Checked, Result>({
   schema,
@@ -52,14 +62,27 @@ export function useSavedForm<Typed extends FieldValues, Checked, Result>({
   });
   const finishedRef = useRef(false);
 
-  const followInitial = useEffectEvent(() => form.reset(initial, { keepDirtyValues: true }));
+  const isField = (name: string): name is Path<Typed> => get(form.getValues(), name) !== undefined;
+
+  const followInitial = useEffectEvent(() => {
+    const [old, mine] = [form.formState.defaultValues, form.getValues()];
+    if (equal(old, initial)) return;
+    form.reset(initial, { keepDirtyValues: true });
+    for (const name of leavesOf(initial).filter(isField)) {
+      const [was, typed, theirs] = [old, mine, initial].map((values) => String(get(values, name)));
+      if (new Set([was, typed, theirs]).size === 3) {
+        form.setError(name, {
+          message: `“${theirs}” was saved here meanwhile. Save again to replace it.`,
+        });
+      }
+    }
+  });
   const initialJson = JSON.stringify(initial);
   useEffect(() => followInitial(), [initialJson]);
 
   function fieldErrors(error: Error | null): [Path<Typed>, string][] {
-    const isField = (entry: [string, string]): entry is [Path<Typed>, string] =>
-      get(form.getValues(), entry[0]) !== undefined;
-    return Object.entries(isRefusal(error) ? (error.fields ?? {}) : {}).filter(isField);
+    const faults = Object.entries(isRefusal(error) ? (error.fields ?? {}) : {});
+    return faults.flatMap(([name, message]) => (isField(name) ? [[name, message]] : []));
   }
 
   const write = useWrite<Checked, Result>({

@@ -1,5 +1,5 @@
 import { APP_NAME } from '@pizza/core/words';
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
@@ -8,21 +8,13 @@ import { useMemo, type ReactNode } from 'react';
 import { useRuntime } from '../runtime/runtime';
 import { useColors } from '../ui/theme';
 import { Header } from './header';
-import { ROUTE_NAMES, ROUTES, TAB_PATHS, type RouteName, type StackParams } from './routes';
+import { linkingFor } from './linking';
+import { ROUTE_NAMES, ROUTES, type RouteName, type StackParams } from './routes';
 import { ScreenFrame } from './screen-frame';
 import { SCREENS } from './screens';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const PATHS: LinkingOptions<StackParams>['config'] = {
-  // So that Back from a shared link leads into the app.
-  initialRouteName: 'Tabs',
-  screens: {
-    Tabs: { screens: TAB_PATHS },
-    ...Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name][0]])),
-  },
-};
 
 function stackHeader({ options, navigation }: NativeStackHeaderProps): ReactNode {
   const back = (): void =>
@@ -44,15 +36,13 @@ function stackScreen<Name extends RouteName>(name: Name): ReactNode {
 }
 
 export function Navigator(): ReactNode {
-  const { origin } = useRuntime().platform;
+  const { origin, afterNavigating } = useRuntime().platform;
   const { ground } = useColors();
-  const linking = useMemo(
-    () => ({ prefixes: ['fairfaxpizza://', origin], config: PATHS }),
-    [origin],
-  );
+  const linking = useMemo(() => linkingFor(origin), [origin]);
   return (
     <NavigationContainer
       linking={linking}
+      onStateChange={afterNavigating}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
       documentTitle={{
         formatter: (options, route) =>

@@ -19,7 +19,7 @@ export function ScreenFrame({
   // A browser would otherwise let the keyboard wander into the tabs that lie behind this one.
   const isBehind = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View role="main" style={[styles.frame, isBehind && styles.gone]}>
+    <View role="main" tabIndex={-1} style={[styles.frame, isBehind && styles.gone]}>
       <CrashBoundary onLeave={() => stack.popTo('Tabs', { screen: 'Prices' })}>
         <Suspense fallback={<Loading />}>
           {access === 'guest' ? children : <Gate access={access}>{children}</Gate>}

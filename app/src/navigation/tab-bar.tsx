@@ -1,9 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../ui/text';
-import { space, themed, useColors, useIsWide } from '../ui/theme';
+import { scaled, space, themed, useColors, useIsWide } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+
+const LABEL_GROWTH = 1.4;
+
+// In a browser the tabs come first, so that the keyboard need not pass every price to reach them.
+// They are drawn last all the same.
+const IS_WEB = Platform.OS === 'web';
+export const BAR_POSITION = IS_WEB ? 'top' : 'bottom';
 
 /** Tabs along the bottom, or a rail at a desk. Unlike the stock bar, it grows with the text size. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -43,7 +50,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 variant="caption"
                 tone={focused ? 'tomato' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={LABEL_GROWTH}
                 style={styles.label}
               >
                 {name}
@@ -57,7 +64,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const useStyles = themed((colors) => ({
-  bar: { backgroundColor: colors.surface, borderColor: colors.line, borderTopWidth: 1 },
+  bar: {
+    ...(IS_WEB && { order: 1 }),
+    backgroundColor: colors.surface,
+    borderColor: colors.line,
+    borderTopWidth: 1,
+  },
   rail: { backgroundColor: colors.surface, borderColor: colors.line, borderRightWidth: 1 },
   across: { flexDirection: 'row' },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: space.xs },
@@ -73,5 +85,10 @@ const useStyles = themed((colors) => ({
     borderRadius: 5,
     backgroundColor: colors.basil,
   },
-  label: { fontWeight: '600' },
+  // Five labels must share one line, so they grow less than other text.
+  label: {
+    fontWeight: '600',
+    fontSize: scaled(12, LABEL_GROWTH),
+    lineHeight: scaled(17, LABEL_GROWTH),
+  },
 }));

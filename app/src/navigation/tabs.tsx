@@ -16,7 +16,7 @@ import { useIsWide } from '../ui/theme';
 import { Header } from './header';
 import type { TabParams } from './routes';
 import { ScreenFrame } from './screen-frame';
-import { TabBar } from './tab-bar';
+import { BAR_POSITION, TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -43,7 +43,7 @@ export function Tabs(): ReactNode {
       screenOptions={({ navigation, route }) => {
         const { routes, index } = navigation.getState();
         return {
-          tabBarPosition: isWide ? 'left' : 'bottom',
+          tabBarPosition: isWide ? 'left' : BAR_POSITION,
           headerShown: routes[index].key === route.key,
         };
       }}

@@ -112,6 +112,11 @@ export const PlanCard = memo(function PlanCard({
 
       <Stack gap="none">
         <FreshnessLine entry={plan.oldest} />
+        {plan.isDoubtful && (
+          <Text variant="caption" tone="amber">
+            Plans on old prices rank after all others.
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
           {feeCents === null
             ? `We don’t know if this place delivers. ${CONFIRM_TOTAL}`

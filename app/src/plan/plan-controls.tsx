@@ -14,7 +14,7 @@ import { Stepper } from '../ui/stepper';
 import { Text } from '../ui/text';
 import { scaled } from '../ui/theme';
 
-const USUAL_PARTIES = [2, 4, 6, 10, 20, 30];
+const USUAL_PARTIES = [2, 4, 6, 12, 30];
 
 const LABELS = {
   light: 'Light appetite',

@@ -67,7 +67,9 @@ export interface Platform {
   shareLink: (title: string, url: string) => Promise<'shared' | 'copied'>;
   pickFile: () => Promise<PickedFile | null>;
   saveFile: (name: string, text: string) => Promise<void>;
+  afterNavigating?: () => void;
   /** These return a function that stops listening. */
   onConnectionChange: (listener: () => void) => () => void;
   onShortcut?: (key: string, listener: () => void) => () => void;
+  askBeforeClosing?: () => () => void;
 }

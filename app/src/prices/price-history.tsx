@@ -1,6 +1,6 @@
 import { formatDay } from '@pizza/core/county/time';
 import { formatCents } from '@pizza/core/money';
-import { movesOf, recentLow, type Observation } from '@pizza/core/prices/history';
+import { movesOf, RECENT_DAYS, recentLow, type Observation } from '@pizza/core/prices/history';
 import { SOURCE_LABELS } from '@pizza/core/prices/price-entry';
 import { dotted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
@@ -30,7 +30,10 @@ export function PriceHistory({ history }: { history: Observation[] }): ReactNode
     <>
       <Panel gap="lg">
         <Columns least={scaled(130)}>
-          <Figure value={formatCents(low.priceCents)} label={`Recent low, ${formatDay(low.day)}`} />
+          <Figure
+            value={formatCents(low.priceCents)}
+            label={`Recent low (${RECENT_DAYS} days), ${formatDay(low.day)}`}
+          />
           {changeCents === 0 ? (
             <Figure value="No change" label={`Since ${formatDay(day)}`} />
           ) : (

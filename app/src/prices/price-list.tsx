@@ -15,6 +15,7 @@ import { useStack } from '../navigation/use-stack';
 import { PlaceRow } from '../places/place-row';
 import { useQualityAverages } from '../ratings/use-ratings';
 import { useRefreshControl } from '../runtime/use-refresh-control';
+import { KEYBOARD_MANNERS } from '../ui/screen';
 import { space, themed } from '../ui/theme';
 import { PlaceLine } from './place-line';
 import { PriceRow } from './price-row';
@@ -109,7 +110,7 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
       onScroll={({ nativeEvent }) =>
         setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : '')
       }
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_MANNERS}
     />
   );
 }

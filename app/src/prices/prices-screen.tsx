@@ -99,11 +99,15 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
         <View style={styles.search}>
           <SearchField label="Search pizzas or places" value={search} onChangeText={setSearch} />
         </View>
-        <PriceFilters filters={filters} onChange={setFilters} />
         <PriceList
           listing={listing}
           question={JSON.stringify([filters, search, type, areaName, radiusMiles])}
-          header={LIST_HEADER}
+          header={
+            <>
+              <PriceFilters filters={filters} onChange={setFilters} />
+              <ListNotices />
+            </>
+          }
           empty={<NoPrices isFiltered={isFiltered && catalog.prices.length > 0} onClear={clear} />}
         />
       </View>
@@ -112,7 +116,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   );
 }
 
-function ListHeader(): ReactNode {
+function ListNotices(): ReactNode {
   const styles = useStyles();
   return (
     <>
@@ -123,8 +127,6 @@ function ListHeader(): ReactNode {
     </>
   );
 }
-
-const LIST_HEADER = <ListHeader />;
 
 const useStyles = themed((colors) => ({
   split: { flex: 1, flexDirection: 'row' },

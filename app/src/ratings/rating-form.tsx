@@ -10,7 +10,7 @@ import {
 } from '@pizza/core/ratings/rating';
 import { ratingFieldsSchema, type RatingFields } from '@pizza/core/ratings/rating-schema';
 import { counted } from '@pizza/core/words';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type * as z from 'zod';
 import { usePostingObstacle } from '../account/use-member';
@@ -18,7 +18,6 @@ import { AS_DOLLARS, FormChoice, FormDate, FormText, type Bound } from '../forms
 import { FormScreen } from '../forms/form-screen';
 import { shown, typed } from '../forms/typed';
 import { useSavedForm } from '../forms/use-saved-form';
-import { useNow } from '../runtime/clock';
 import { IconButton } from '../ui/button';
 import { Field } from '../ui/field';
 import { Columns, Row } from '../ui/layout';
@@ -66,7 +65,7 @@ interface Props {
 }
 
 export function RatingForm({ placeName, rating, send, onDone, children }: Props): ReactNode {
-  const days = visitDateRange(useNow());
+  const [days] = useState(() => visitDateRange(Date.now()));
   const form = useSavedForm({
     schema,
     initial: {

@@ -1,13 +1,12 @@
 import { ApiError } from '@pizza/core/api/api-error';
-import { useState, type ReactNode } from 'react';
+import type { Api } from '@pizza/core/api/client';
+import type { ReactNode } from 'react';
 import { useCatalog } from '../catalog/catalog-provider';
 import { NotInCatalog } from '../navigation/not-found-screen';
 import type { ScreenProps } from '../navigation/routes';
+import { ConfirmButton } from '../runtime/confirm-button';
 import { LoadedFresh } from '../runtime/loaded';
 import { useRead } from '../runtime/use-read';
-import { useWrite } from '../runtime/use-write';
-import { Button } from '../ui/button';
-import { ConfirmSheet } from '../ui/confirm-sheet';
 import { useToast } from '../ui/toast';
 import { RatingForm } from './rating-form';
 
@@ -28,37 +27,11 @@ export function RateScreen({ route: { params }, navigation }: ScreenProps<'Rate'
   );
 }
 
-function DeleteRating({ id, onDeleted }: { id: string; onDeleted: () => void }): ReactNode {
-  const [isConfirming, setConfirming] = useState(false);
-  const deletion = useWrite({
-    send: (api) =>
-      api('DELETE /me/ratings/:id', { params: { id } }).catch((error: unknown) => {
-        // It is gone already if an earlier try got through and its reply did not.
-        if (!(error instanceof ApiError && error.status === 404)) throw error;
-      }),
-    onDone: onDeleted,
+async function deleteRating(api: Api, id: string): Promise<void> {
+  await api('DELETE /me/ratings/:id', { params: { id } }).catch((error: unknown) => {
+    // It is gone already if an earlier try got through and its reply did not.
+    if (!(error instanceof ApiError && error.status === 404)) throw error;
   });
-  return (
-    <>
-      <Button
-        variant="quiet"
-        icon="remove"
-        label="Delete rating"
-        onPress={() => setConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Delete this rating?"
-          message="It will leave the list and the averages."
-          action="Delete"
-          isBusy={deletion.isBusy}
-          failure={deletion.failure}
-          onConfirm={deletion.run}
-          onClose={() => setConfirming(false)}
-        />
-      )}
-    </>
-  );
 }
 
 export function EditRatingScreen({
@@ -74,7 +47,17 @@ export function EditRatingScreen({
           send={(api, body) => api('PUT /me/ratings/:id', { params, body })}
           onDone={() => navigation.goBack()}
         >
-          {(leave) => <DeleteRating id={rating.id} onDeleted={leave} />}
+          {(leave) => (
+            <ConfirmButton
+              icon="remove"
+              label="Delete rating"
+              question="Delete this rating?"
+              consequence="It will leave the list and the averages."
+              action="Delete"
+              send={(api) => deleteRating(api, rating.id)}
+              onDone={leave}
+            />
+          )}
         </RatingForm>
       )}
     </LoadedFresh>

@@ -1,6 +1,7 @@
 import { isRefusal } from '@pizza/core/api/api-error';
 import type { Api } from '@pizza/core/api/client';
 import { useMutation } from '@tanstack/react-query';
+import { useToast } from '../ui/toast';
 import { useRuntime } from './runtime';
 
 export interface WriteOptions<Input, Result> {
@@ -28,8 +29,11 @@ export function useWrite<Input = void, Result = unknown>({
   describeOutage = () => "Couldn't save, try again",
 }: WriteOptions<Input, Result>): Write<Input> {
   const { api, queries } = useRuntime();
+  const toast = useToast();
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) => send(api, input),
+    // An earlier success must not stand over this write's failure.
+    onMutate: () => toast(''),
     async onSuccess(result, input) {
       await onDone?.(result, input);
     },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
-import { space, themed, type Tone } from './theme';
+import { scaled, space, themed, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Partial<TouchableProps> {
@@ -29,7 +29,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} tone={iconTone} />}
-      <Stack gap="none" fill>
+      <Stack gap="none" style={styles.words}>
         <Text variant="strong">{title}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -77,12 +77,15 @@ const useStyles = themed((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.md,
     minHeight: 52,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     backgroundColor: colors.surface,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(90) },
   track: { width: 48, padding: 3, borderRadius: 15, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.basil, alignItems: 'flex-end' },
   knob: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.surface },

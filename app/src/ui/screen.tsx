@@ -2,6 +2,7 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -11,6 +12,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useColors } from './theme';
 
 const WIDTHS = { form: 560, page: 760, desk: 1180 };
+
+/** For anything that scrolls near a text field. A browser also scrolls to reveal one, so there it stays. */
+export const KEYBOARD_MANNERS = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+} satisfies ScrollViewProps;
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
   width?: keyof typeof WIDTHS;
@@ -32,7 +39,7 @@ export function Screen({ width = 'page', footer, ...props }: Props): ReactNode {
       <ScrollView
         // So that a page of plain text can be scrolled from the keyboard.
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_MANNERS}
         contentContainerStyle={[
           styles.column,
           styles.content,

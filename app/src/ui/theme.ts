@@ -61,8 +61,10 @@ export const TOUCH = 44;
 export const DISPLAY_FONT = 'BarlowSemiCondensed';
 
 /** Phones scale points by the user's text size. Browsers scale only rem, which the types omit. */
-export function scaled(points: number): number {
-  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+export function scaled(points: number, maxGrowth?: number): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
+  return (maxGrowth ? `min(${rem}, ${points * maxGrowth}px)` : rem) as unknown as number;
 }
 
 const sized = (size: number, leading: number): TextStyle => ({

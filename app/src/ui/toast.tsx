@@ -5,7 +5,7 @@ import { Text } from './text';
 import { RADIUS, space, themed } from './theme';
 
 const SHOWN_MS = 4_000;
-const ABOVE_TAB_BAR = 76;
+const ABOVE_TAB_BAR = 100;
 
 const ToastContext = createContext<(message: string) => void>(() => {});
 

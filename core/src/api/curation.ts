@@ -48,6 +48,8 @@ const recheckSchema = z.object({
 });
 export type Recheck = z.infer<typeof recheckSchema>;
 
+const atBranchesToo = { branchIds: recheckSchema.shape.branchIds.default([]) };
+
 const workspaceSchema = z.object({
   place: curatedPlaceSchema,
   prices: z.array(curatedPriceSchema),
@@ -101,14 +103,14 @@ export const curationEndpoints = {
     summary: 'Add a price. Sending the same price again returns the first',
     access: 'curator',
     params: placeParams,
-    body: priceFieldsSchema.extend({ branchIds: recheckSchema.shape.branchIds.default([]) }),
+    body: priceFieldsSchema.extend(atBranchesToo),
     reply: z.object({ id: priceIdSchema }),
   },
   'PUT /curator/prices/:id': {
     summary: 'Edit or retire a price',
     access: 'curator',
     params: serialParams,
-    body: priceEditSchema,
+    body: priceEditSchema.extend(atBranchesToo),
   },
   'PUT /curator/places/:id/recheck': {
     summary: "Record that a place's prices were checked just now, with any changes",

@@ -24,6 +24,7 @@ export interface Plan {
   perPersonCents: number;
   /** The price in the order that was checked longest ago. */
   oldest: PriceEntry;
+  isDoubtful: boolean;
   /** Farther branches of the chain where the same order costs the same. */
   otherBranches: number;
   rank: number;
@@ -91,6 +92,7 @@ function planAt(candidate: Candidate, query: PlanQuery, crumbs: number): Plan {
     oldest: lines
       .map(({ entry }) => entry)
       .reduce((a, b) => ((b.refreshedAt ?? 0) < (a.refreshedAt ?? 0) ? b : a)),
+    isDoubtful: candidate.isDoubtful,
     otherBranches: 0,
     rank: rankOf(candidate, totalCents),
   };

@@ -58,7 +58,7 @@ test.each([
   ['SH1T service', '**** service'],
   ['🍕 Shiitake, my ass! 🍕', '🍕 Shiitake, my ***! 🍕'],
   ['What an a55', 'What an ***'],
-  ['Fuck this\nfucking cumin', '**** this\n****ing cumin'],
+  ['Fuck this\nfucking cumin', '**** this\n******* cumin'],
 ])('%j is masked as %j', (text, masked) => {
   expect(hasFlaggedWords(text)).toBe(true);
   expect(maskFlaggedWords(text)).toBe(masked);

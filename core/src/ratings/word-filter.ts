@@ -1,5 +1,4 @@
 import {
-  asteriskCensorStrategy,
   englishDataset,
   englishRecommendedTransformers,
   RegExpMatcher,
@@ -16,7 +15,9 @@ const matcher = new RegExpMatcher({
   whitelistedTerms: [...(english.whitelistedTerms ?? []), ...INNOCENT_WORDS],
 });
 
-const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
+const censor = new TextCensor().setStrategy(({ startIndex, endIndex }) =>
+  '*'.repeat(endIndex - startIndex + 1),
+);
 
 // The matcher reads digits as the letters that they look like, and so finds words in "$455".
 const NUMBER = /^\W?\d\d/;
@@ -32,7 +33,12 @@ export function hasFlaggedWords(text: string): boolean {
 }
 
 export function maskFlaggedWords(text: string): string {
-  return censor.applyTo(text, flaggedWordsIn(text));
+  // A match covers only the root, and the ending would give the word away.
+  const wholeWords = flaggedWordsIn(text).map((match) => ({
+    ...match,
+    endIndex: match.endIndex + text.slice(match.endIndex + 1).search(/[^a-z]|$/i),
+  }));
+  return censor.applyTo(text, wholeWords);
 }
 
 /** "SusanAllen" is two words, and what they spell where they meet is no one's intent. */

@@ -2,13 +2,16 @@ import type { InputOf } from '@pizza/core/api/contract';
 import { FUTURE_DATE, isFuture } from '@pizza/core/prices/freshness';
 import { priceIdentity } from '@pizza/core/prices/price-identity';
 import type { PriceFields } from '@pizza/core/prices/price-schema';
+import equal from 'fast-deep-equal';
 import { sql } from 'kysely';
+import { PRICE_FIELDS } from '../catalog/columns';
 import { storedPricesAt, type StoredPrice } from '../catalog/stored-prices';
 import { settleDisputes } from '../checks/settle-disputes';
 import type { Db } from '../db/database';
 import { ifDuplicate } from '../db/errors';
 import { holds } from '../db/holds';
 import { conflict, editedMeanwhile, invalid, notFound } from '../http/refusals';
+import { requireBranches } from './places';
 
 const duplicatePrice = (): Error =>
   conflict('This place already has this item in this size. Edit that price instead.', 'itemName');
@@ -88,22 +91,61 @@ export async function addToBranches(
   if (branchIds.length > 0) await putOnSale(trx, branchIds, createdBy, fields);
 }
 
+type Edit = PriceFields & Pick<StoredPrice, 'retiredAt'>;
+
+/** Writes to a price if it is still at this revision, and says whether it was. */
+async function replace(
+  trx: Db,
+  { id, revision }: Pick<StoredPrice, 'id' | 'revision'>,
+  edit: Partial<Edit>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await trx
+    .updateTable('priceEntries')
+    .set(edit)
+    .where('id', '=', id)
+    .where('revision', '=', revision)
+    .executeTakeFirst()
+    .catch(ifDuplicate(duplicatePrice));
+  return numUpdatedRows > 0;
+}
+
+/** Makes the same edit at each branch that has the same price, and the same in what was edited. */
+async function editAtBranches(
+  trx: Db,
+  branchIds: string[],
+  before: StoredPrice,
+  after: Edit,
+): Promise<number[]> {
+  const edited = ([...PRICE_FIELDS, 'retiredAt'] as const).filter(
+    (field) => !equal(before[field], after[field]),
+  );
+  const isTwin = (price: StoredPrice): boolean =>
+    priceIdentity(price) === priceIdentity(before) &&
+    price.priceCents === before.priceCents &&
+    edited.every((field) => field === 'refreshedAt' || equal(price[field], before[field]));
+  const changes: Partial<Edit> = Object.fromEntries(edited.map((field) => [field, after[field]]));
+
+  const twins = edited.length > 0 ? (await storedPricesAt(trx, branchIds)).filter(isTwin) : [];
+  for (const twin of twins) {
+    if (!(await replace(trx, twin, changes))) throw editedMeanwhile('chain’s menu');
+  }
+  return twins.map(({ id }) => id);
+}
+
 export async function editPrice(
   trx: Db,
   id: number,
-  { revision, isRetired, ...fields }: InputOf<'PUT /curator/prices/:id'>['body'],
+  { revision, isRetired, branchIds, ...fields }: InputOf<'PUT /curator/prices/:id'>['body'],
   now: Date,
 ): Promise<void> {
   refuseFutureDate(fields, now);
-  const edited = await trx
-    .updateTable('priceEntries')
-    .set({ ...fields, retiredAt: isRetired ? now : null })
-    .where('id', '=', id)
-    .where('revision', '=', revision)
-    .returning('id')
-    .executeTakeFirst()
-    .catch(ifDuplicate(duplicatePrice));
-  if (edited) return settleDisputes(trx, [id], { declineOthers: false });
+  const before = await storedPrice(trx, id);
+  await requireBranches(trx, before.placeId, branchIds);
+  const after = { ...fields, retiredAt: isRetired ? (before.retiredAt ?? now) : null };
+  if (await replace(trx, { id, revision }, after)) {
+    const twinIds = await editAtBranches(trx, branchIds, before, after);
+    return settleDisputes(trx, [id, ...twinIds], { declineOthers: false });
+  }
 
   const stored = await storedPrice(trx, id);
   const isRepeat = holds(stored, fields) && isRetired === (stored.retiredAt !== null);

@@ -3,6 +3,7 @@ import { openCatalog } from '@pizza/core/catalog/catalog';
 import { countyDay } from '@pizza/core/county/time';
 import { daysAgo, placeFields, priceFields } from '../../support/fixtures';
 import { atOnce, overtaken, statusOf } from '../../support/requests';
+import { startServer } from '../../support/server';
 import { editPrice, menuOf, open, recheck } from './actions';
 import { startPizzeria } from './pizzeria';
 
@@ -136,4 +137,23 @@ test('of two curators changing the tax rates the second is told, and the first m
   await expect(save(colleague, { groceryBasisPoints: 0 })).rejects.toThrow('Another curator');
   const { taxRates } = await server.api('GET /catalog');
   expect(taxRates).toEqual({ preparedBasisPoints: 1_100, groceryBasisPoints: 100 });
+});
+
+test('an edit goes to the chosen branches, except those with a price of their own', async () => {
+  const server = await startServer();
+  const curator = await server.addCurator();
+  const prices = [];
+  for (const priceCents of [900, 900, 950]) {
+    const branch = await server.addPlace({ chainName: 'Chain' });
+    prices.push(await server.addPrice(branch, { priceCents, deal: { code: 'OLD' } }));
+  }
+  const [placeId, ...branchIds] = prices.map((price) => price.placeId);
+  const [seen] = (await curator.api('GET /curator/places/:id', { params: { id: placeId } })).prices;
+  await curator.api('PUT /curator/prices/:id', {
+    params: seen,
+    body: { ...seen, deal: { code: 'NEW' }, branchIds },
+  });
+
+  const stored = await server.db.selectFrom('priceEntries').select('deal').orderBy('id').execute();
+  expect(stored.map(({ deal }) => deal.code)).toEqual(['NEW', 'NEW', 'OLD']);
 });

@@ -54,7 +54,7 @@ function PriceEditor({
       if (seen)
         await api('PUT /curator/prices/:id', {
           params: { id: seen.id },
-          body: { ...fields, revision: seen.revision },
+          body: { ...fields, branchIds, revision: seen.revision },
         });
       else
         await api('POST /curator/places/:id/prices', {
@@ -71,12 +71,25 @@ function PriceEditor({
       form.setValue('refreshedAt', today, AS_IF_TYPED);
   }
 
+  // They were corrections of the old size.
+  function dropOldCorrections(): void {
+    for (const name of ['areaSqIn', 'weightOz'] as const) {
+      if (!form.getFieldState(name).isDirty) form.setValue(name, '', AS_IF_TYPED);
+    }
+  }
+
   return (
     <FormScreen form={form} action="Save price" onCatchUp={() => setSeen(latest)}>
       <Heading>{place.name}</Heading>
       <FormText form={form} name="itemName" label="Item" autoCapitalize="words" />
       <Columns least={scaled(140)}>
-        <FormText form={form} name="sizeLabel" label="Size" hint="Like Large 14 in, or 20 oz." />
+        <FormText
+          form={form}
+          name="sizeLabel"
+          label="Size"
+          hint="Like Large 14 in, or 20 oz."
+          onChange={dropOldCorrections}
+        />
         <FormText
           {...AS_DOLLARS}
           form={form}
@@ -110,21 +123,20 @@ function PriceEditor({
         latest={today}
         isOptional
       />
-      {seen ? (
+      {seen && (
         <FormToggle
           form={form}
           name="isRetired"
           label="Retired"
           hint="A retired price keeps its history, but residents don’t see it."
         />
-      ) : (
-        <BranchPicker
-          branches={branches}
-          chosen={branchIds}
-          onChange={setBranchIds}
-          hint="A branch that has this item already keeps its own price."
-        />
       )}
+      <BranchPicker
+        branches={branches}
+        chosen={branchIds}
+        onChange={setBranchIds}
+        hint="A branch that has its own price for this item keeps it."
+      />
     </FormScreen>
   );
 }

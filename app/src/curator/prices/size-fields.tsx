@@ -34,7 +34,7 @@ export function SizeFields({
     <Disclosure
       title={
         facts
-          ? `Read as: ${dotted(describeFacts(facts), ...facts.kinds.map((kind) => KIND_LABELS[kind]))}`
+          ? `${item.areaSqIn || item.weightOz ? 'Corrected to' : 'Read as'}: ${dotted(describeFacts(facts), ...facts.kinds.map((kind) => KIND_LABELS[kind]))}`
           : 'Size'
       }
       summary="Correct the size, or give a slice’s share"

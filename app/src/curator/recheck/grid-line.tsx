@@ -51,7 +51,7 @@ function Line({ placeId, price, edit, onEdit, onSubmit }: Props): ReactNode {
             selectTextOnFocus
             style={styles.price}
             onChangeText={(typedText) => onEdit(price, { text: typedText })}
-            onSubmitEditing={onSubmit}
+            onSubmitEditing={() => onSubmit()}
           />
           <IconButton
             role="checkbox"

@@ -10,17 +10,16 @@ import { useStack } from '../../navigation/use-stack';
 import { useNow } from '../../runtime/clock';
 import { useRuntime } from '../../runtime/runtime';
 import { useWrite } from '../../runtime/use-write';
-import { Button } from '../../ui/button';
-import { Row, Section, Stack } from '../../ui/layout';
+import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Failure, Notice } from '../../ui/notice';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ShowMore } from '../../ui/show-more';
 import { Text } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
 import { BranchPicker } from '../branch-picker';
 import { OpenCheckCard } from '../checks-screen';
+import { GridFooter } from './grid-footer';
 import { GridLine } from './grid-line';
 import { MenuHeading } from './menu-heading';
 import { useMenuEdits } from './use-menu-edits';
@@ -38,7 +37,7 @@ function useShortcut(key: string, action: () => void): void {
 interface Props {
   workspace: Workspace;
   /** In the queue: where this place stands in it, and how to move on. */
-  queue?: { note: string; onNext: () => void };
+  queue?: { note: string; chooser: ReactNode; onNext: () => void };
 }
 
 /** A place's prices as an editable grid. Saving it vouches for every line as of now. */
@@ -46,24 +45,23 @@ export function MenuGrid({ workspace, queue }: Props): ReactNode {
   const { place, checks, branches } = workspace;
   const stack = useStack();
   const toast = useToast();
-  const isWide = useIsWide();
   const today = countyDay(useNow());
   const onSale = workspace.prices.filter(
     ({ isRetired, deal }) => !isRetired && !hasEnded(deal, today),
   );
   const past = workspace.prices.filter((price) => !onSale.includes(price));
   const { edits, edit, clear, findings, changeCount } = useMenuEdits(onSale);
-  // The revision stays as it was on opening, so that a later edit at a branch is never overwritten.
-  const [reach, setReach] = useState<Omit<Recheck, 'prices'>>({
-    branchIds: [],
-    chainRevision: workspace.chainRevision,
-  });
+  const [branchIds, setBranchIds] = useState<string[]>([]);
+  // It stands still once the curator starts to edit, so that a later edit at a branch is not overwritten.
+  const [chainRevision, setChainRevision] = useState(workspace.chainRevision);
+  if (changeCount === 0 && chainRevision !== workspace.chainRevision)
+    setChainRevision(workspace.chainRevision);
 
   const recheck = useWrite({
     send: (api, prices: Recheck['prices']) =>
       api('PUT /curator/places/:id/recheck', {
         params: { id: place.id },
-        body: { ...reach, prices },
+        body: { branchIds, chainRevision, prices },
       }),
     onDone() {
       clear();
@@ -71,60 +69,50 @@ export function MenuGrid({ workspace, queue }: Props): ReactNode {
       queue?.onNext();
     },
   });
-  const save = useLatestCallback(() => findings && recheck.run(findings));
+  const save = useLatestCallback((what: 'all' | 'changes' = 'all') => {
+    if (findings) recheck.run(what === 'all' ? findings : findings.filter(({ id }) => edits[id]));
+  });
   useShortcut('u', () => changeCount === 0 && save());
   useShortcut('s', () => changeCount === 0 && queue?.onNext());
 
-  function startOver(): void {
-    clear();
-    recheck.reset();
-    setReach({ ...reach, chainRevision: workspace.chainRevision });
-  }
-
   const footer = (
-    <>
-      <Failure message={recheck.failure} />
-      <Row wrap>
-        <Stack fill>
-          <Button
-            variant="primary"
-            icon="check"
-            label={changeCount === 0 ? 'All unchanged' : `Save ${counted(changeCount, 'change')}`}
-            disabled={!findings}
-            isBusy={recheck.isBusy}
-            onPress={save}
-          />
-        </Stack>
-        {changeCount > 0 ? (
-          <Button label="Start over" onPress={startOver} />
-        ) : (
-          queue && <Button label="Skip" onPress={queue.onNext} />
-        )}
-      </Row>
-      {isWide && (
-        <Text variant="caption" tone="muted">
-          {dotted('Keys: U for all unchanged', queue && 'S to skip', 'Enter in a price to save')}
-        </Text>
-      )}
-    </>
+    <GridFooter
+      lineCount={onSale.length}
+      changeCount={changeCount}
+      isBusy={recheck.isBusy}
+      failure={recheck.failure}
+      onSave={findings && save}
+      onSkip={queue?.onNext}
+      onStartOver={() => {
+        clear();
+        recheck.reset();
+      }}
+    />
   );
 
   return (
     <Screen footer={footer}>
-      {queue && <Notice icon="checklist">{queue.note}</Notice>}
+      {queue && (
+        <Notice icon="checklist" action={changeCount === 0 && queue.chooser}>
+          {queue.note}
+        </Notice>
+      )}
       <MenuHeading place={place} />
       {checks.length > 0 && (
         <Section title="Scouts say">
           <ShowMore items={checks} first={5}>
             {(check) => <OpenCheckCard key={check.id} check={check} />}
           </ShowMore>
+          <Text variant="caption" tone="muted">
+            Confirming a price below declines any dispute of it.
+          </Text>
         </Section>
       )}
       <BranchPicker
         branches={branches}
         hint="Changes go to each branch that sells the item. An unchanged price refreshes the branches that charge the same."
-        chosen={reach.branchIds}
-        onChange={(branchIds) => setReach({ ...reach, branchIds })}
+        chosen={branchIds}
+        onChange={setBranchIds}
       />
       {onSale.length === 0 && (
         <Text tone="muted">No prices yet. Add one, or paste its menu under Spreadsheets.</Text>

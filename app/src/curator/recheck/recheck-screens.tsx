@@ -7,6 +7,7 @@ import { useNow } from '../../runtime/clock';
 import { LoadedFresh, NotLoaded } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';
 import { Button } from '../../ui/button';
+import { MenuChip } from '../../ui/choice';
 import { EmptyState } from '../../ui/empty-state';
 import { describeStanding } from '../places/places-screen';
 import { MenuGrid } from './menu-grid';
@@ -30,16 +31,26 @@ function isDue({ active, disputes, checkedAt }: PlaceSummary, now: number): bool
   return active && (disputes > 0 || !checkedAt || Date.parse(checkedAt) < now - DAY_MS);
 }
 
+const SCOPES = ['All places', 'With prices', 'Without prices'] as const;
+type Scope = (typeof SCOPES)[number];
+
+const isIn = (scope: Scope, { prices }: PlaceSummary): boolean =>
+  scope === 'All places' || (scope === 'With prices') === prices > 0;
+
 /** One place after another. The queue is read again for each, since one recheck can cover a chain. */
 export function RecheckScreen({ navigation }: ScreenProps<'Recheck'>): ReactNode {
   const now = useNow();
   const places = useRead('GET /curator/places');
+  const [scope, setScope] = useState<Scope>('All places');
   const [passed, setPassed] = useState<string[]>([]);
   // Held, so that a change in the queue never swaps the place under the curator's hands.
   const [current, setCurrent] = useState<PlaceSummary | null>(null);
 
   const isSettled = places.isFetchedAfterMount && places.isSuccess && !places.isFetching;
-  const due = places.data?.filter((place) => isDue(place, now) && !passed.includes(place.id)) ?? [];
+  const due =
+    places.data?.filter(
+      (place) => isDue(place, now) && isIn(scope, place) && !passed.includes(place.id),
+    ) ?? [];
   if (!current && isSettled && due.length > 0) setCurrent(due[0]);
 
   async function moveOn({ id }: PlaceSummary): Promise<void> {
@@ -48,13 +59,26 @@ export function RecheckScreen({ navigation }: ScreenProps<'Recheck'>): ReactNode
     setCurrent(null);
   }
 
+  const chooser = (
+    <MenuChip
+      label="Recheck"
+      options={SCOPES}
+      nameOf={String}
+      value={scope}
+      onChange={(chosen) => {
+        setScope(chosen);
+        setCurrent(null);
+      }}
+    />
+  );
+
   if (current && !passed.includes(current.id)) {
     const note = dotted(`${counted(due.length, 'place')} to go`, describeStanding(current, now));
     return (
       <PlaceMenu
         key={current.id}
         id={current.id}
-        queue={{ note, onNext: () => void moveOn(current) }}
+        queue={{ note, chooser, onNext: () => void moveOn(current) }}
       />
     );
   }
@@ -63,8 +87,9 @@ export function RecheckScreen({ navigation }: ScreenProps<'Recheck'>): ReactNode
     <EmptyState
       icon="check"
       title="All caught up"
-      advice="Every place was checked in the last day, or skipped just now."
+      advice="Each of these was checked in the last day, or skipped just now."
     >
+      {chooser}
       <Button
         variant="primary"
         label="Back to the console"

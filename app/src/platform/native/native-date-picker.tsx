@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
 import { useColors } from '../../ui/theme';
 import type { DatePickerProps } from '../platform';
 
@@ -34,19 +35,19 @@ export function NativeDatePicker({
     if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, mode: 'date' });
     // The calendar opens with today marked, and would not report a tap on it.
     if (!value) onChange(toDay(picker.value));
-    setOpen(!isOpen);
+    setOpen(true);
   }
 
   const shown = value ? formatDay(value) : 'Choose a date';
   return (
     <>
-      <Button
-        label={shown}
-        aria-label={`${label}: ${shown}`}
-        icon={isOpen ? 'up' : 'down'}
-        onPress={open}
-      />
-      {isOpen && <DateTimePicker {...picker} mode="date" display="inline" accentColor={tomato} />}
+      <Button label={shown} aria-label={`${label}: ${shown}`} icon="down" onPress={open} />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <DateTimePicker {...picker} mode="date" display="inline" accentColor={tomato} />
+          <Button variant="primary" label="Done" onPress={() => setOpen(false)} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -55,7 +55,12 @@ export function NativeMap({
   const markersIn = useMemo(() => clusterPins(pins), [pins]);
 
   const { lat, lng } = center;
-  useEffect(() => map.current?.animateToRegion(regionAround({ lat, lng }, span)), [lat, lng, span]);
+  // Android ignores a move that comes before its map is ready.
+  const [isReady, setReady] = useState(false);
+  useEffect(
+    () => map.current?.animateToRegion(regionAround({ lat, lng }, span)),
+    [lat, lng, span, isReady],
+  );
 
   // A margin of half a screen on each side keeps markers from popping in during a drag.
   const { latitude: y, longitude: x, latitudeDelta: tall, longitudeDelta: wide } = region;
@@ -72,42 +77,47 @@ export function NativeMap({
   }
 
   return (
-    <MapView
-      ref={map}
-      style={[styles.map, isStill && styles.still]}
-      initialRegion={region}
-      userInterfaceStyle={use(SchemeContext)}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onRegionChangeComplete={(moved) => setRegion(moved)}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
-    >
-      {origin && (
-        <MapMarker
-          coordinate={toLatLng(origin)}
-          anchor={MIDDLE}
-          accessibilityLabel="Your starting point"
-        >
-          <View style={styles.origin} />
-        </MapMarker>
-      )}
-      {markers.map((marker) => (
-        <MapMarker
-          key={marker.key}
-          coordinate={toLatLng(marker)}
-          anchor={MIDDLE}
-          accessibilityLabel={marker.label}
-          onPress={() => press(marker)}
-        >
-          <MarkerFace marker={marker} />
-        </MapMarker>
-      ))}
-    </MapView>
+    <View style={[styles.map, isStill && styles.still]}>
+      <MapView
+        ref={map}
+        style={styles.map}
+        scrollEnabled={!isStill}
+        zoomEnabled={!isStill}
+        onMapReady={() => setReady(true)}
+        initialRegion={region}
+        userInterfaceStyle={use(SchemeContext)}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onRegionChangeComplete={(moved) => setRegion(moved)}
+        onPress={({ nativeEvent: { coordinate } }) =>
+          onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+        }
+      >
+        {origin && (
+          <MapMarker
+            coordinate={toLatLng(origin)}
+            anchor={MIDDLE}
+            accessibilityLabel="Your starting point"
+          >
+            <View style={styles.origin} />
+          </MapMarker>
+        )}
+        {markers.map((marker) => (
+          <MapMarker
+            key={marker.key}
+            coordinate={toLatLng(marker)}
+            anchor={MIDDLE}
+            accessibilityLabel={marker.label}
+            onPress={() => press(marker)}
+          >
+            <MarkerFace marker={marker} />
+          </MapMarker>
+        ))}
+      </MapView>
+    </View>
   );
 }
 

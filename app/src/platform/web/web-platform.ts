@@ -1,6 +1,7 @@
 import { lazy } from 'react';
 import type { Locator, Platform } from '../platform';
 import { filePicker, sharedParts } from '../shared';
+import { focusKeeper } from './focus';
 import { WebDatePicker } from './web-date-picker';
 
 const locator: Locator = {
@@ -34,6 +35,8 @@ export const webPlatform: Platform = {
   Map: lazy(() => import('./leaflet-map')),
   DatePicker: WebDatePicker,
   pickFile: filePicker(async ({ file }) => new Uint8Array(await new Response(file).arrayBuffer())),
+  afterNavigating: focusKeeper(),
+  askBeforeClosing: () => listen(['beforeunload'], (event) => event.preventDefault()),
   onConnectionChange: (listener) => listen(['online', 'offline'], listener),
 
   onShortcut: (key, listener) =>
