@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '..');
@@ -22,9 +23,12 @@ export async function exportApp(
   folder: string,
   env: Record<string, string> = {},
 ): Promise<void> {
-  const expo = startExpo(['export', ...args, '--output-dir', folder], {
-    env: { NODE_ENV: 'production', ...env },
-  });
+  const expo = startExpo(
+    ['export', ...args, '--output-dir', folder, '--max-workers', String(availableParallelism())],
+    {
+      env: { NODE_ENV: 'production', ...env },
+    },
+  );
   await once(expo, 'exit');
   if (expo.exitCode !== 0) throw new Error('Expo could not export the app');
 }

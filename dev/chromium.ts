@@ -4,6 +4,21 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Each new window otherwise draws its unseen toolbar in a renderer of its own, which doubles its cost.
+const UNUSED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'SpareRendererForSitePerProcess',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 /** The system's Chromium, which can reach nothing but loopback, from a page or from a service worker. */
 export function launchChromium(): Promise<Browser> {
   const executablePath =
@@ -14,6 +29,7 @@ export function launchChromium(): Promise<Browser> {
     executablePath,
     args: [
       '--disable-gpu',
+      `--disable-features=${UNUSED_FEATURES.join()}`,
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],

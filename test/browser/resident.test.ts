@@ -4,6 +4,7 @@ import { afterTest } from '../support/clean-up';
 import { DESK, openInBrowser, PHONE } from '../support/drivers/browser';
 import { startAppServer } from '../support/drivers/driver';
 import { eventually } from '../support/eventually';
+import { addPizzeriaAndGrocery, LORTON, RESTON, VIENNA } from '../support/steps';
 
 test('a phone shows at least five prices, and the list keeps its place on Back', async () => {
   const server = await startAppServer();
@@ -76,10 +77,12 @@ test('the keyboard alone filters, sorts, opens a place and comes back', async ()
   await server.addPrice(await server.addPlace({ name: 'Acme', type: 'grocery' }));
   const app = await openInBrowser(server, { viewport: DESK });
   async function tabToAndPress(name, key) {
-    await eventually(async () => {
+    const target = host.control(app.page, name);
+    await target.waitFor();
+    for (let tabs = 0; (await target.and(app.page.locator(':focus')).count()) === 0; tabs++) {
+      expect(tabs).toBeLessThan(30);
       await app.page.keyboard.press('Tab');
-      expect(await host.control(app.page, name).and(app.page.locator(':focus')).count()).toBe(1);
-    });
+    }
     await app.page.keyboard.press(key);
   }
 
@@ -109,4 +112,57 @@ test('map tiles are asked for with a Referer, and credited', async () => {
   const app = await openInBrowser(server, { path: '/map' });
   await app.sees('© OpenStreetMap contributors', 'Reston');
   await eventually(() => expect(referers).toContain(`${server.url}/`));
+});
+
+test('a chain’s equal prices fold into the nearest branch, within a chosen ZIP code and radius', async () => {
+  const server = await startAppServer();
+  for (const [town, point, priceCents] of [
+    ['Lorton', LORTON, 999],
+    ['Vienna', VIENNA, 999],
+    ['Reston', RESTON, 1_099],
+  ] as const) {
+    const branch = await server.addPlace({
+      name: 'Dough Co',
+      chainName: 'Dough Co',
+      address: `1 Main St, ${town}`,
+      ...point,
+    });
+    await server.addPrice(branch, { priceCents });
+  }
+  const app = await openInBrowser(server);
+  await app.seesRows('price-row', [/Dough Co · 2 branches.*\$9\.99/, /\$10\.99/]);
+
+  await app.tap('Set location');
+  await app.fill('ZIP code or town', '22180');
+  await app.tap(/22180/);
+  await app.tap(/0\.4 mi · \+1 more/);
+  await app.seesRows('place-row', ['Vienna', 'Lorton']);
+
+  await app.tap('Location: 22180');
+  await app.tap('3 mi');
+  await app.tap('Close');
+  await app.seesRows('price-row', [/Dough Co · 0\.4 mi Fresh/]);
+});
+
+test('with location allowed, the map lists places by distance', async () => {
+  const server = await startAppServer();
+  await addPizzeriaAndGrocery(server);
+  const app = await openInBrowser(server, { path: '/map', location: VIENNA });
+  await app.seesRows('place-row', [/Zesty Pies 0\.0 mi/, /Acme Market 14\.0 mi/]);
+});
+
+test('a favorite that has dropped in price is announced on opening the app', async () => {
+  const server = await startAppServer();
+  const { grocery } = await addPizzeriaAndGrocery(server);
+  const app = await openInBrowser(server, { path: `/places/${grocery.id}` });
+  await app.tap('Favorite Acme Market');
+  await eventually(async () => expect((await app.stored()).preferences).toContain('499'));
+  await server.db.updateTable('priceEntries').set({ priceCents: 399 }).execute();
+
+  await app.relaunch();
+  await app.sees('1 favorite dropped in price');
+  await app.tap('See which');
+  await app.sees('Down $1.00 from $4.99');
+  await app.tap('Got it');
+  await app.doesNotSee('Dropped in price');
 });

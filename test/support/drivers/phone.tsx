@@ -11,21 +11,27 @@ import { phoneParts } from './phone-parts';
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 // React records a stack for every element, and at Jest's depth of 100 that doubles a test's time.
-Error.stackTraceLimit = 8;
+Error.stackTraceLimit = 4;
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-const control = (name: Name, state = {}) =>
-  screen.getAllByRole(/^(button|tab|radio|checkbox|switch)$/, { name, ...state })[0];
-
-function field(label: string) {
-  const [input] = screen.getAllByLabelText(label).filter(({ type }) => type === 'TextInput');
-  if (!input) throw new Error(`No field is labelled "${label}"`);
-  return input;
+// The library's own getBy prints the whole tree at each miss, which is too slow to poll with.
+function first(found, name: Name) {
+  if (found.length === 0) throw new Error(`Nothing on screen is named ${name}`);
+  return found[0];
 }
+
+const control = (name: Name, state = {}) =>
+  first(screen.queryAllByRole(/^(button|tab|radio|checkbox|switch)$/, { name, ...state }), name);
+
+const field = (label: string) =>
+  first(
+    screen.queryAllByLabelText(label).filter(({ type }) => type === 'TextInput'),
+    label,
+  );
 
 /** A node's text as a person reads it, leaving out screens that lie behind the current one. */
 function textOf(node, isInline = false): string {

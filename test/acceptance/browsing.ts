@@ -3,33 +3,14 @@ import { launch, startAppServer } from '../support/drivers/driver';
 import { eventually } from '../support/eventually';
 import { daysAgo } from '../support/fixtures';
 import type { TestServer } from '../support/server';
+import { addPizzeriaAndGrocery, RESTON } from '../support/steps';
 
-const VIENNA = { lat: 38.9, lng: -77.26 };
-const RESTON = { lat: 38.96, lng: -77.35 };
-const LORTON = { lat: 38.7, lng: -77.22 };
 const SEARCH = 'Search pizzas or places';
 
 let server: TestServer;
 beforeEach(async () => {
   server = await startAppServer();
 });
-
-async function addPizzeriaAndGrocery() {
-  const pizzeria = await server.addPlace({ name: 'Zesty Pies', ...VIENNA });
-  const grocery = await server.addPlace({ name: 'Acme Market', type: 'grocery', ...LORTON });
-  await server.addPrice(pizzeria, {
-    itemName: 'Hot Jalapeño',
-    priceCents: 1_299,
-    refreshedAt: daysAgo(1),
-  });
-  await server.addPrice(grocery, {
-    itemName: 'Boxed Cheese',
-    category: 'frozen',
-    sizeLabel: '22 oz',
-    priceCents: 499,
-  });
-  return { pizzeria, grocery };
-}
 
 test('acceptance 1: with no data, the list says that there are no prices yet', async () => {
   const app = await launch(server);
@@ -51,7 +32,7 @@ test('acceptance 3: a 40-day-old entry is Stale, greyed, and after a fresh one o
 });
 
 test('acceptance 4: Grocery leaves only groceries, on the list and on the map', async () => {
-  await addPizzeriaAndGrocery();
+  await addPizzeriaAndGrocery(server);
   const app = await launch(server);
   await app.seesRows('price-row', ['Boxed Cheese', 'Hot Jalapeño']);
 
@@ -68,7 +49,7 @@ test('acceptance 4: Grocery leaves only groceries, on the list and on the map', 
 });
 
 test('acceptance 5: with location denied, the map centers on the county and lists by name', async () => {
-  await addPizzeriaAndGrocery();
+  await addPizzeriaAndGrocery(server);
   await server.addPlace({ name: 'Middle Oven', ...RESTON });
   const app = await launch(server);
 
@@ -81,7 +62,7 @@ test('acceptance 5: with location denied, the map centers on the county and list
 });
 
 test('acceptance 12: offline, a relaunch shows the saved list with a banner, and rating is off', async () => {
-  const { pizzeria } = await addPizzeriaAndGrocery();
+  const { pizzeria } = await addPizzeriaAndGrocery(server);
   await server.addRating(pizzeria, { comment: 'Worth the drive' });
   const app = await launch(server, { isInstalled: true });
   await app.tap(/Hot Jalapeño/);
@@ -107,43 +88,8 @@ test('acceptance 12: offline, a relaunch shows the saved list with a banner, and
   await app.doesNotSee('Offline –');
 });
 
-test('a chain’s equal prices fold into the nearest branch, within a chosen ZIP code and radius', async () => {
-  for (const [town, point, priceCents] of [
-    ['Lorton', LORTON, 999],
-    ['Vienna', VIENNA, 999],
-    ['Reston', RESTON, 1_099],
-  ] as const) {
-    const branch = await server.addPlace({
-      name: 'Dough Co',
-      chainName: 'Dough Co',
-      address: `1 Main St, ${town}`,
-      ...point,
-    });
-    await server.addPrice(branch, { priceCents });
-  }
-  const app = await launch(server);
-  await app.seesRows('price-row', [/Dough Co · 2 branches.*\$9\.99/, /\$10\.99/]);
-
-  await app.tap('Set location');
-  await app.fill('ZIP code or town', '22180');
-  await app.tap(/22180/);
-  await app.tap(/0\.4 mi · \+1 more/);
-  await app.seesRows('place-row', ['Vienna', 'Lorton']);
-
-  await app.tap('Location: 22180');
-  await app.tap('3 mi');
-  await app.tap('Close');
-  await app.seesRows('price-row', [/Dough Co · 0\.4 mi Fresh/]);
-});
-
-test('with location allowed, the map lists places by distance', async () => {
-  await addPizzeriaAndGrocery();
-  const app = await launch(server, { path: '/map', location: VIENNA });
-  await app.seesRows('place-row', [/Zesty Pies 0\.0 mi/, /Acme Market 14\.0 mi/]);
-});
-
 test('a plan for six takes two taps, adds up, and works offline', async () => {
-  await addPizzeriaAndGrocery();
+  await addPizzeriaAndGrocery(server);
   const app = await launch(server);
   await app.tap('Plan');
   await app.tap('6 people');
@@ -157,19 +103,4 @@ test('a plan for six takes two taps, adds up, and works offline', async () => {
   await app.tap('Pickup or delivery: Pickup');
   await app.tap('Delivery');
   await app.seesRows('plan', [/Zesty Pies.*Fees Unknown Estimated total \$42\.87 \+ fee/]);
-});
-
-test('a favorite that has dropped in price is announced on opening the app', async () => {
-  const { grocery } = await addPizzeriaAndGrocery();
-  const app = await launch(server, { path: `/places/${grocery.id}` });
-  await app.tap('Favorite Acme Market');
-  await eventually(async () => expect((await app.stored()).preferences).toContain('499'));
-  await server.db.updateTable('priceEntries').set({ priceCents: 399 }).execute();
-
-  await app.relaunch();
-  await app.sees('1 favorite dropped in price');
-  await app.tap('See which');
-  await app.sees('Down $1.00 from $4.99');
-  await app.tap('Got it');
-  await app.doesNotSee('Dropped in price');
 });

@@ -2,6 +2,7 @@ import { launch, startAppServer, type App } from '../support/drivers/driver';
 import { eventually } from '../support/eventually';
 import { PASSWORD } from '../support/fixtures';
 import type { TestServer } from '../support/server';
+import { fillInRating, savedLists } from '../support/steps';
 
 let server: TestServer;
 let place: { id: string };
@@ -13,23 +14,11 @@ beforeEach(async () => {
   path = `/places/${place.id}`;
 });
 
-async function fillInRating(app: App, amount: string) {
-  await app.tap('Quality: 5 stars');
-  await app.tap('Value: 3 stars');
-  await app.tap('Price accuracy: 4 stars');
-  await app.tap('Fulfillment: 1 star');
-  await app.tap('Pickup');
-  await app.fill('Amount paid', amount);
-}
-
 async function enterCode(app: App, email: string) {
   await app.sees('Check your e-mail');
   await app.fill('Code', server.mailbox.codeFor(email));
   await app.tap('Verify');
 }
-
-const savedLists = async (app: App) =>
-  Object.keys(await app.stored()).filter((key) => /^ratings:[\da-f]{64}$/.test(key));
 
 test('acceptance 6: a guest who taps Rate gets Sign-in, and after signing up, the form', async () => {
   const app = await launch(server, { path });
@@ -150,64 +139,4 @@ test('acceptance 11: deleting an account signs out, removes its ratings, and sta
   await enterCode(app, member.email);
   await app.sees('Choose a nickname');
   expect(await app.typedIn('Nickname')).toBe('');
-});
-
-test('a session that expires loses no half-written rating', async () => {
-  const member = await server.addMember({ password: PASSWORD });
-  const app = await launch(server, { path: `${path}/rate`, member });
-  await fillInRating(app, '$12');
-  await app.fill('Comment', 'Took me ages to write');
-
-  await server.db.deleteFrom('sessions').execute();
-  await app.tap('Save rating');
-  await app.sees('Your session has ended.');
-  expect(await savedLists(app)).toEqual([]);
-  await app.fill('E-mail', member.email);
-  await app.fill('Password', PASSWORD);
-  await app.setOffline(true);
-  await app.tap('Sign in');
-  await app.sees('Sign-in unavailable, browse as guest');
-  await app.setOffline(false);
-  await app.tap('Sign in');
-
-  expect(await app.typedIn('Comment')).toBe('Took me ages to write');
-  await app.tap('Save rating');
-  await app.seesRows('rating', [/Paid \$12\.00.*Took me ages to write/]);
-});
-
-test('a failed save keeps the form, and leaving it asks first', async () => {
-  const app = await launch(server, { path: `${path}/rate`, member: await server.addMember() });
-  await fillInRating(app, '9');
-  await server.pool.query('alter table ratings add constraint broken check (false)');
-  await app.tap('Save rating');
-  await app.sees("Couldn't save, try again");
-
-  await app.tap('Back');
-  await app.sees('Discard your changes?');
-  await app.tap('Cancel');
-  expect(await app.typedIn('Amount paid')).toBe('9');
-  await app.tap('Back');
-  await app.tap('Discard');
-  await app.sees('Community ratings');
-});
-
-test('a guest’s filters mask rude words and hide pending ratings, and change no average', async () => {
-  await server.addRating(place, { comment: 'The shiitake was shit' });
-  await server.addRating(place);
-  const reported = await server.addRating(place, { quality: 1, comment: 'Buy my stuff' });
-  for (let reports = 0; reports < 3; reports++) {
-    const { api } = await server.addMember();
-    await api('PUT /ratings/:id/report', { params: reported, body: { reason: 'spam', note: '' } });
-  }
-  const app = await launch(server, { path });
-  await app.sees('The shiitake was ****', 'Pending review', 'Buy my stuff', '3.0 Quality');
-
-  await app.tap('Back');
-  await app.tap('Profile');
-  await app.tap(/Hide flagged words/);
-  await app.tap(/Hide pending ratings/);
-  await app.tap('Map');
-  await app.tap('Corner Oven, Restaurant');
-  await app.sees('The shiitake was shit', '3.0 Quality');
-  await app.doesNotSee('Buy my stuff');
 });

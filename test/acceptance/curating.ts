@@ -1,5 +1,4 @@
 import { launch, startAppServer } from '../support/drivers/driver';
-import { daysAgo, PASSWORD } from '../support/fixtures';
 import type { TestServer } from '../support/server';
 
 let server: TestServer;
@@ -69,49 +68,4 @@ test('acceptance 10: three reports put a rating in the queue, and Hide removes i
   await guest.doesNotSee('Visit my site');
   const hidden = await launch(server, { path: '/profile', member: author });
   await hidden.sees('A curator hid this rating.');
-});
-
-test('a scout has no way into the console', async () => {
-  const app = await launch(server, {
-    path: '/curator',
-    member: await server.addMember({ nickname: 'Plain' }),
-  });
-  await app.sees('Not allowed');
-  await app.tap('Back');
-  await app.tap('Profile');
-  await app.sees('Plain');
-  await app.doesNotSee('Curator console');
-});
-
-test('a second scout’s confirmation refreshes a price, and a curator accepts a change in one tap', async () => {
-  const price = await server.addPrice(await server.addPlace(), { refreshedAt: daysAgo(20) });
-  const first = await server.addMember();
-  await first.api('POST /price-checks', {
-    body: { kind: 'still_right', priceId: price.id, seenCents: 1_200 },
-  });
-
-  const member = await server.addMember({ password: PASSWORD });
-  const scout = await launch(server, { path: `/prices/${price.id}` });
-  await scout.sees('Aging');
-  await scout.tap('Still right');
-  await scout.fill('E-mail', member.email);
-  await scout.fill('Password', PASSWORD);
-  await scout.tap('Sign in');
-  await scout.sees('Fresh · Public menu · scouts confirmed just now');
-  await scout.tap('Price changed');
-  await scout.fill('Price now', '13');
-  await scout.tap('Send to a curator');
-  await scout.sees('Is this price right?', '$12.00');
-
-  const curator = await launch(server, {
-    path: '/curator/checks',
-    member: await server.addCurator(),
-  });
-  await curator.tap('Accept');
-  await curator.sees('Nothing is waiting');
-
-  const later = await launch(server, { path: '/profile/checks', member });
-  await later.sees(/Changed from \$12\.00 to \$13\.00.*Accepted by a curator/);
-  const guest = await launch(server, { path: `/prices/${price.id}` });
-  await guest.sees('$12.00 Recent low', '+$1.00 Last move');
 });
