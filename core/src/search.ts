@@ -15,6 +15,7 @@ export function searchWords(query: string): string[] {
 }
 
 export function matchesSearch(text: string, query: string): boolean {
+  if (!query) return true;
   const plain = searchable(text);
   return searchWords(query).every((word) => plain.includes(word));
 }

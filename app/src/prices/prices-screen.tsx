@@ -97,7 +97,12 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
     <View style={styles.split}>
       <View style={[styles.list, isWide && styles.besideMap]}>
         <View style={styles.search}>
-          <SearchField label="Search pizzas or places" value={search} onChangeText={setSearch} />
+          <SearchField
+            label="Search pizzas or places"
+            value={search}
+            onChangeText={setSearch}
+            onFocus={() => index.texts()}
+          />
         </View>
         <PriceList
           listing={listing}

@@ -1,3 +1,4 @@
+import { memoize } from '@pizza/core/memoize';
 import type { PlaceType } from '@pizza/core/places/place';
 import { createContext, use } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
@@ -92,13 +93,13 @@ export function useColors(): Colors {
   return PALETTES[use(SchemeContext)];
 }
 
-/** A hook that gives a component its styles in the current scheme. Both sets are made once. */
+/** A hook that gives a component its styles in the current scheme. Each set is made on first use. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (colors: Colors) => Styles,
 ): () => Styles {
-  const styles = { light: StyleSheet.create(define(light)), dark: StyleSheet.create(define(dark)) };
+  const stylesIn = memoize((scheme: Scheme) => StyleSheet.create(define(PALETTES[scheme])));
   return function useStyles() {
-    return styles[use(SchemeContext)];
+    return stylesIn(use(SchemeContext));
   };
 }
 

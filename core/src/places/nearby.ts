@@ -27,9 +27,9 @@ export function withinReach<Item extends { place: Place }>(
   type: TypeFilter = 'all',
 ): Near<Item>[] {
   const ofType = type === 'all' ? items : items.filter(({ place }) => place.type === type);
-  if (!origin) return ofType.map((item) => ({ ...item, miles: null }));
+  if (!origin) return ofType.map((item) => ({ miles: null, ...item }));
   return ofType
-    .map((item) => ({ ...item, miles: milesBetween(origin, item.place) }))
+    .map((item) => ({ miles: milesBetween(origin, item.place), ...item }))
     .filter(({ miles }) => radiusMiles === null || miles <= radiusMiles)
     .sort((a, b) => a.miles - b.miles);
 }

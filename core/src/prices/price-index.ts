@@ -30,8 +30,10 @@ export interface PriceIndex {
   /** By name. */
   menus: IndexedMenu[];
   entries: PriceEntry[];
-  items: { item: Item; text: string }[];
-  sizes: { text: string }[];
+  items: Item[];
+  sizes: Size[];
+  /** Their searchable text. It is worked out on first use, so that the first screen need not wait. */
+  texts: () => Record<'items' | 'sizes', string[]>;
   itemOf: Uint32Array;
   sizeOf: Uint32Array;
   /** The first row of the same price at the chain's branches. Rows that share it fold into one. */
@@ -85,19 +87,20 @@ export function indexPrices(catalog: Catalog, now: number): PriceIndex {
     entries: [],
     items: [],
     sizes: [],
+    texts: memoize<void, ReturnType<PriceIndex['texts']>>(() => ({
+      items: index.items.map(({ name, category }) =>
+        searchable(`${name} ${CATEGORY_LABELS[category]}`),
+      ),
+      sizes: index.sizes.map(({ label }) => searchable(label)),
+    })),
     itemOf: column(),
     sizeOf: column(),
     foldOf: column(),
     keys: { price: column(), value: column(), freshness: column() },
   };
   const { entries, keys } = index;
-  const itemNumber = memoize((item: Item) => {
-    const text = searchable(`${item.name} ${CATEGORY_LABELS[item.category]}`);
-    return index.items.push({ item, text }) - 1;
-  });
-  const sizeNumber = memoize(
-    ({ label }: Size) => index.sizes.push({ text: searchable(label) }) - 1,
-  );
+  const itemNumber = memoize((item: Item) => index.items.push(item) - 1);
+  const sizeNumber = memoize((size: Size) => index.sizes.push(size) - 1);
   const firstRowLike = memoize(
     (row: number) => row,
     (row) => foldKey(entries[row], now),

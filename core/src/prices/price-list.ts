@@ -36,11 +36,11 @@ export interface PriceList {
 const PASSES_FILTERS = 1;
 const MAX_WORDS = 29;
 
-function wordBits(texts: readonly { text: string }[], words: string[]): Int32Array {
-  const bits = new Int32Array(texts.length);
+function wordBits(words: string[], count: number, getTexts: () => string[]): Int32Array {
+  const bits = new Int32Array(count);
+  const texts = words.length > 0 ? getTexts() : [];
   words.forEach((word, position) => {
-    for (let at = 0; at < texts.length; at++)
-      if (texts[at].text.includes(word)) bits[at] |= 2 << position;
+    for (let at = 0; at < count; at++) if (texts[at].includes(word)) bits[at] |= 2 << position;
   });
   return bits;
 }
@@ -55,12 +55,12 @@ function findMatches(
   const words = searchWords(query.search).slice(0, MAX_WORDS);
   const allBits = (2 << words.length) - 1;
   const menus = withinReach(index.menus, query, query.type);
-  const [itemBits, sizeBits, menuBits] = [items, index.sizes, menus].map((texts) =>
-    wordBits(texts, words),
-  );
+  const itemBits = wordBits(words, items.length, () => index.texts().items);
+  const sizeBits = wordBits(words, index.sizes.length, () => index.texts().sizes);
+  const menuBits = wordBits(words, menus.length, () => menus.map(({ text }) => text));
   for (let at = 0; at < items.length; at++) {
-    if (category !== null && items[at].item.category !== category) continue;
-    if (kind === null || items[at].item.kinds.includes(kind)) itemBits[at] |= PASSES_FILTERS;
+    if (category !== null && items[at].category !== category) continue;
+    if (kind === null || items[at].kinds.includes(kind)) itemBits[at] |= PASSES_FILTERS;
   }
 
   const matches = new Uint32Array(itemOf.length);
@@ -68,7 +68,8 @@ function findMatches(
   let count = 0;
   for (let at = 0; at < menus.length; at++) {
     const { place, start, end } = menus[at];
-    const [placeBits, countBefore] = [menuBits[at], count];
+    const placeBits = menuBits[at];
+    const countBefore = count;
     for (let row = start; row < end; row++) {
       if ((placeBits | itemBits[itemOf[row]] | sizeBits[sizeOf[row]]) === allBits)
         matches[count++] = row;
@@ -76,6 +77,21 @@ function findMatches(
     if (count > countBefore) places.push(place);
   }
   return { matches: matches.subarray(0, count), places };
+}
+
+/** The first match of each fold, and how many matches each fold has. */
+function fold(
+  matches: Uint32Array,
+  foldOf: Uint32Array,
+): Record<'nearest' | 'branchCounts', Uint32Array> {
+  const branchCounts = new Uint32Array(foldOf.length);
+  const nearest = new Uint32Array(matches.length);
+  let count = 0;
+  for (let at = 0, end = matches.length; at < end; at++) {
+    const row = matches[at];
+    if (branchCounts[foldOf[row]]++ === 0) nearest[count++] = row;
+  }
+  return { nearest: nearest.subarray(0, count), branchCounts };
 }
 
 /**
@@ -98,8 +114,7 @@ function sortBy(rows: Uint32Array, keys: Uint32Array): Uint32Array {
 export function listPrices(index: PriceIndex, query: PriceQuery): PriceList {
   const { entries, foldOf } = index;
   const { matches, places } = findMatches(index, query);
-  const branchCounts = new Uint32Array(entries.length);
-  const nearest = matches.filter((row) => branchCounts[foldOf[row]]++ === 0);
+  const { nearest, branchCounts } = fold(matches, foldOf);
   return {
     rows: query.sort === 'distance' ? nearest : sortBy(nearest, index.keys[query.sort]),
     places,
