@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// Modules then run when first used, and not all before the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 export default config;

@@ -19,6 +19,7 @@ import { KEYBOARD_MANNERS } from '../ui/screen';
 import { space, themed } from '../ui/theme';
 import { PlaceLine } from './place-line';
 import { PriceRow } from './price-row';
+import { useSettled } from './use-settled';
 
 interface FoldProps {
   entry: PriceEntry;
@@ -79,6 +80,7 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
   const [scrolledFor, setScrolledFor] = useState('');
   useScrollToTop(list);
   const isScrolled = scrolledFor === question;
+  const isAtRest = useSettled(question, '') === question;
   const mustReturn = scrolledFor !== '' && !isScrolled;
   useEffect(() => {
     if (mustReturn) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -104,9 +106,9 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl()}
-      // Until the list is scrolled, only the rows in view are drawn, so that a key redraws few.
+      // While the question is changing, only the rows in view are drawn, so that a key redraws few.
       initialNumToRender={7}
-      windowSize={isScrolled ? 7 : 1.2}
+      windowSize={isScrolled ? 9 : isAtRest ? 4 : 1.2}
       onScroll={({ nativeEvent }) =>
         setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : '')
       }

@@ -1,9 +1,8 @@
 import type { Catalog } from '@pizza/core/catalog/catalog';
-import type { Place } from '@pizza/core/places/place';
 import { PRICES_MAY_CHANGE } from '@pizza/core/prices/price-entry';
 import { indexPrices } from '@pizza/core/prices/price-index';
 import { listPrices } from '@pizza/core/prices/price-list';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
 import { DropsBanner } from '../favorites/drops-banner';
@@ -18,6 +17,7 @@ import { Text } from '../ui/text';
 import { space, themed, useIsWide } from '../ui/theme';
 import { NO_FILTERS, PriceFilters } from './price-filters';
 import { PriceList } from './price-list';
+import { useSettled } from './use-settled';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -61,16 +61,6 @@ function NoPrices({
   );
 }
 
-/** Waits for a pause in the typing before it redraws, so that it never delays a key. */
-function TrailingMap({ places }: { places: Place[] }): ReactNode {
-  const [drawn, setDrawn] = useState(places);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(places), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [places]);
-  return <PlacesMap places={drawn} />;
-}
-
 function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
@@ -81,10 +71,14 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
 
   const now = useHourlyNow(catalog);
   const index = useMemo(() => indexPrices(catalog, now), [catalog, now]);
-  const listing = useMemo(
-    () => listPrices(index, { ...filters, search, type, origin, radiusMiles }),
-    [index, filters, search, type, origin, radiusMiles],
+  const query = useMemo(
+    () => ({ ...filters, search, type, origin, radiusMiles }),
+    [filters, search, type, origin, radiusMiles],
   );
+  // A key or a tap shows at once, however slow the phone, and the rows follow.
+  const listed = useDeferredValue(query);
+  const listing = useMemo(() => listPrices(index, listed), [index, listed]);
+  const mapped = useSettled(isWide ? listing.places : null, listing.places);
 
   function clear(): void {
     setSearch('');
@@ -95,7 +89,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const isFiltered = Boolean(search || filters.category || filters.kind || type !== 'all');
   return (
     <View style={styles.split}>
-      <View style={[styles.list, isWide && styles.besideMap]}>
+      <View aria-busy={listed !== query} style={[styles.list, isWide && styles.besideMap]}>
         <View style={styles.search}>
           <SearchField
             label="Search pizzas or places"
@@ -106,7 +100,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
         </View>
         <PriceList
           listing={listing}
-          question={JSON.stringify([filters, search, type, areaName, radiusMiles])}
+          question={JSON.stringify({ ...listed, origin: areaName })}
           header={
             <>
               <PriceFilters filters={filters} onChange={setFilters} />
@@ -116,7 +110,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
           empty={<NoPrices isFiltered={isFiltered && catalog.prices.length > 0} onClear={clear} />}
         />
       </View>
-      {isWide && <TrailingMap places={listing.places} />}
+      {isWide && mapped && <PlacesMap places={mapped} />}
     </View>
   );
 }
