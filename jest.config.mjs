@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import process from 'node:process';
 
 // Far from the county's, so that nothing passes by relying on the machine's zone.
 process.env.TZ = 'UTC';

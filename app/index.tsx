@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { App } from './src/app';
+import { FONTS } from './src/platform/common-parts';
 import { nativePlatform } from './src/platform/native/native-platform';
 import { serverOrigin } from './src/platform/native/server-origin';
-import { FONTS } from './src/platform/shared';
 
 const platform = nativePlatform(serverOrigin(process.env.EXPO_PUBLIC_API_URL, !__DEV__));
 

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { FontDisplay, loadAsync } from 'expo-font';
 import { App } from './src/app';
-import { FONTS } from './src/platform/shared';
+import { FONTS } from './src/platform/common-parts';
 import { followReleases } from './src/platform/web/service-worker';
 import { webPlatform } from './src/platform/web/web-platform';
 

@@ -19,8 +19,6 @@ import { NO_FILTERS, PriceFilters } from './price-filters';
 import { PriceList } from './price-list';
 import { useSettled } from './use-settled';
 
-const TYPING_PAUSE_MS = 400;
-
 export function PricesScreen(): ReactNode {
   const catalog = useCatalog();
   return catalog ? <Prices catalog={catalog} /> : <CatalogNotLoaded />;

@@ -1,7 +1,6 @@
 import type { Recheck, Workspace } from '@pizza/core/api/curation';
 import { countyDay } from '@pizza/core/county/time';
 import { hasEnded } from '@pizza/core/prices/deal';
-import { counted, dotted } from '@pizza/core/words';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';

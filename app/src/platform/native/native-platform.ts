@@ -4,8 +4,8 @@ import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform as Device, Share } from 'react-native';
+import { commonParts, filePicker } from '../common-parts';
 import type { Locator, Platform, TokenStore } from '../platform';
-import { filePicker, sharedParts } from '../shared';
 import { NativeDatePicker } from './native-date-picker';
 import { NativeMap } from './native-map';
 
@@ -38,7 +38,7 @@ export function nativePlatform(origin: string): Platform {
   // By default NetInfo pings Google. Whether our own server answers is all that matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    ...sharedParts,
+    ...commonParts,
     origin,
     tokenStore,
     locator,

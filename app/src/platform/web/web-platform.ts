@@ -1,6 +1,6 @@
 import { lazy } from 'react';
+import { commonParts, filePicker } from '../common-parts';
 import type { Locator, Platform } from '../platform';
-import { filePicker, sharedParts } from '../shared';
 import { focusKeeper } from './focus';
 import { WebDatePicker } from './web-date-picker';
 
@@ -28,7 +28,7 @@ function listen<Name extends keyof WindowEventMap>(
 }
 
 export const webPlatform: Platform = {
-  ...sharedParts,
+  ...commonParts,
   origin: window.location.origin,
   tokenStore: null,
   locator,

@@ -9,7 +9,7 @@ import type { Platform } from './platform';
 export const FONTS = { [DISPLAY_FONT]: BarlowSemiCondensed_700Bold };
 
 /** The parts whose libraries work on phones and in browsers alike. */
-export const sharedParts = {
+export const commonParts = {
   fetch: (url, init) => fetch(url, init),
   storage: AsyncStorage,
   sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
