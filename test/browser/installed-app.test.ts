@@ -94,6 +94,7 @@ test('a damaged or outdated cache is fetched again, and settings and favorites s
   for (const damaged of [
     catalog.slice(0, 200),
     catalog.replace('1200,', ''),
+    catalog.replaceAll('"Test Pizzeria"', 'null'),
     catalog.replaceAll('"format":1', '"format":0').replace('Cheese', 'Wrong'),
   ]) {
     await relaunchWith(damaged);
@@ -101,7 +102,7 @@ test('a damaged or outdated cache is fetched again, and settings and favorites s
   }
 
   // Damage that only shows once a screen draws it.
-  await relaunchWith(catalog.replaceAll('"Test Pizzeria"', 'null'));
+  await relaunchWith(catalog.replaceAll('"Cheese"', 'null'));
   await app.tap('Back to prices');
   await app.seesRows('price-row', ['Test Pizzeria']);
   await app.tap('Favorites');

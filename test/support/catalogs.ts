@@ -1,4 +1,7 @@
-import type { Catalog } from '@pizza/core/catalog/catalog';
+import { openCatalog } from '@pizza/core/catalog/catalog';
+import { catalogWriter } from '@pizza/core/catalog/catalog-writer';
+import type { CatalogDocument } from '@pizza/core/catalog/document';
+import { groupBy } from '@pizza/core/collections';
 import { DAY_MS } from '@pizza/core/county/time';
 import type { Place } from '@pizza/core/places/place';
 import type { Item, PriceEntry, Size } from '@pizza/core/prices/price-entry';
@@ -6,6 +9,8 @@ import { placeFields } from './fixtures';
 
 /** Noon on a Thursday, in the county. */
 export const NOW = Date.parse('2027-01-07T17:00:00Z');
+
+const TODAY = '2027-01-07';
 
 let serial = 0;
 
@@ -35,16 +40,13 @@ export function aPrice(place: Place, sketch: Sketch = {}): PriceEntry {
   };
 }
 
-/** A catalog held in memory, for testing the rules in core. */
-export function catalogOf(prices: PriceEntry[]): Catalog {
-  const menus = prices.map(
-    ({ place }) =>
-      [place.id, { place, prices: prices.filter((entry) => entry.place === place) }] as const,
-  );
-  return {
-    isSample: false,
-    taxRates: { preparedBasisPoints: 1_000, groceryBasisPoints: 100 },
-    menus: new Map(menus),
-    prices,
-  };
+/** The document that a server would send for these prices. */
+export function documentOf(prices: PriceEntry[]): CatalogDocument {
+  const taxRates = { preparedBasisPoints: 1_000, groceryBasisPoints: 100 };
+  const writer = catalogWriter({ isSample: false, taxRates });
+  for (const [place, menu] of groupBy(prices, (entry) => entry.place))
+    writer.add({ place, prices: menu });
+  return JSON.parse(JSON.stringify(writer.document));
 }
+
+export const catalogOf = (prices: PriceEntry[]) => openCatalog(documentOf(prices), TODAY);

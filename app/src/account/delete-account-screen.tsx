@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { ConfirmButton } from '../runtime/confirm-button';
 import { useRuntime } from '../runtime/runtime';
 import { Screen } from '../ui/screen';

@@ -3,11 +3,11 @@ import type { Member } from '@pizza/core/accounts/account-schema';
 import { NOT_ALLOWED } from '@pizza/core/api/api-error';
 import { APP_NAME } from '@pizza/core/words';
 import { useRoute } from '@react-navigation/native';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lazyScreen } from '../navigation/lazy-screen';
 import { NotLoaded } from '../runtime/loaded';
-import { EmptyState, Loading } from '../ui/empty-state';
+import { EmptyState } from '../ui/empty-state';
 import { useMember } from './use-member';
 
 const SignInFlow = lazyScreen('SignInFlow');
@@ -34,15 +34,13 @@ function Barrier({
     );
   }
   return (
-    <Suspense fallback={<Loading />}>
-      <SignInFlow
-        reason={
-          wasAdmitted
-            ? 'Your session has ended. Sign in again, and carry on where you were.'
-            : `${purpose}Sign in to continue.`
-        }
-      />
-    </Suspense>
+    <SignInFlow
+      reason={
+        wasAdmitted
+          ? 'Your session has ended. Sign in again, and carry on where you were.'
+          : `${purpose}Sign in to continue.`
+      }
+    />
   );
 }
 

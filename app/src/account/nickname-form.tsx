@@ -5,7 +5,7 @@ import { CommunityRules } from '../about/about-screens';
 import { FormText, FormToggle } from '../forms/fields';
 import { FormScreen, Submit } from '../forms/form-screen';
 import { useSavedForm, type SavedForm } from '../forms/use-saved-form';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { useRuntime } from '../runtime/runtime';
 import { Button } from '../ui/button';
 import { Section, Stack } from '../ui/layout';

@@ -50,6 +50,7 @@ function Account({ member }: { member: Member }): ReactNode {
       <Section title="Account">
         <RuledPanel>
           <RouteRow to="MyChecks" icon="checklist" />
+          <RouteRow to="SuggestPlace" icon="add" />
           <RouteRow to="Blocked" icon="block" />
           <RouteRow to="Nickname" icon="edit" title="Change nickname" />
           <RouteRow to="Security" icon="key" />

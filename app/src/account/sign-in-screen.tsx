@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { isRouteName, type ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
+import { isRouteName } from '../navigation/routes';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { Welcome } from './nickname-form';

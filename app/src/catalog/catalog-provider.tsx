@@ -1,6 +1,6 @@
 import { ApiError } from '@pizza/core/api/api-error';
 import type { Api } from '@pizza/core/api/client';
-import { openCatalog, type Catalog } from '@pizza/core/catalog/catalog';
+import { type Catalog } from '@pizza/core/catalog/catalog';
 import type { CatalogDocument } from '@pizza/core/catalog/document';
 import { countyDay, MINUTE_MS } from '@pizza/core/county/time';
 import type { PriceEntry } from '@pizza/core/prices/price-entry';
@@ -9,7 +9,7 @@ import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useNow } from '../runtime/clock';
 import { NotLoaded } from '../runtime/loaded';
 import { useRuntime } from '../runtime/runtime';
-import { CATALOG_SHELF } from '../runtime/saved-queries';
+import { CATALOG_KEY, openOnce } from './saved-catalog';
 
 const NOT_MODIFIED = 304;
 const REFRESH_MS = 10 * MINUTE_MS;
@@ -31,10 +31,9 @@ async function fetchCatalog(
 
 export function useCatalogQuery({ keepsFresh = false } = {}): UseQueryResult<CatalogDocument> {
   const { api, queries } = useRuntime();
-  const { queryKey } = CATALOG_SHELF;
   return useQuery({
-    queryKey,
-    queryFn: () => fetchCatalog(api, queries.getQueryData(queryKey)),
+    queryKey: CATALOG_KEY,
+    queryFn: () => fetchCatalog(api, queries.getQueryData(CATALOG_KEY)),
     structuralSharing: false,
     refetchOnMount: keepsFresh,
     retryOnMount: keepsFresh,
@@ -53,7 +52,7 @@ const CatalogContext = createContext<Catalog | undefined>(undefined);
 export function CatalogProvider({ children }: { children: ReactNode }): ReactNode {
   const { data } = useCatalogQuery({ keepsFresh: true });
   const today = countyDay(useNow());
-  const catalog = useMemo(() => data && openCatalog(data, today), [data, today]);
+  const catalog = data && openOnce(data, today);
   return <CatalogContext value={catalog}>{children}</CatalogContext>;
 }
 

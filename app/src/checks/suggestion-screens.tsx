@@ -13,7 +13,7 @@ import { FormScreen } from '../forms/form-screen';
 import { typed } from '../forms/typed';
 import { useSavedForm } from '../forms/use-saved-form';
 import { NotInCatalog } from '../navigation/not-found-screen';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { useFinish } from '../navigation/use-finish';
 import { Heading, Text } from '../ui/text';
 

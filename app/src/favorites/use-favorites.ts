@@ -1,4 +1,5 @@
 import { notePrices, priceDrops, type PriceDrop } from '@pizza/core/favorites';
+import equal from 'fast-deep-equal';
 import { useEffect, useMemo } from 'react';
 import { useCatalog } from '../catalog/catalog-provider';
 import { usePreference, useRuntime } from '../runtime/runtime';
@@ -15,7 +16,8 @@ export function useWatchFavorites(): void {
   const catalog = useCatalog();
   const [{ placeIds, priceIds }] = usePreference('favorites');
   useEffect(() => {
-    if (catalog)
-      preferences.setState(({ favorites }) => ({ favorites: notePrices(favorites, catalog) }));
+    const { favorites } = preferences.getState();
+    const noted = catalog && notePrices(favorites, catalog);
+    if (noted && !equal(noted, favorites)) preferences.setState({ favorites: noted });
   }, [preferences, catalog, placeIds, priceIds]);
 }

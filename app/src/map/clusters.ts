@@ -10,6 +10,7 @@ export type Marker = Point & { key: string; label: string } & (
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
+export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 19;
 
 /** A function that gives the markers in view. Both maps draw from it, so they cluster alike. */
@@ -17,6 +18,7 @@ export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number
   const index = new Supercluster<{ pin: Pin }, { groceries: number }>({
     radius: 46,
     extent: 256,
+    minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM - 1,
     map: ({ pin }) => ({ groceries: pin.type === 'grocery' ? 1 : 0 }),
     reduce(sum, { groceries }) {

@@ -1,8 +1,9 @@
 import type { Catalog, Menu } from '@pizza/core/catalog/catalog';
 import { formatCents } from '@pizza/core/money';
-import { byPlaceName, withinReach } from '@pizza/core/places/nearby';
+import { finderOf, isOfType } from '@pizza/core/places/nearby';
+import type { PriceEntry } from '@pizza/core/prices/price-entry';
 import { counted } from '@pizza/core/words';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useOpenAsScout } from '../account/use-member';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
@@ -29,7 +30,7 @@ export function MapScreen(): ReactNode {
   return catalog ? <NearbyPlaces catalog={catalog} /> : <CatalogNotLoaded />;
 }
 
-function describePrices({ prices }: Menu): string {
+function describePrices(prices: PriceEntry[]): string {
   if (prices.length === 0) return 'No prices yet';
   const meals = prices.filter(({ item }) => item.isMeal);
   const least = (meals.length > 0 ? meals : prices).reduce(
@@ -39,21 +40,38 @@ function describePrices({ prices }: Menu): string {
   return `from ${formatCents(least)}`;
 }
 
+const NearbyPlace = memo(function NearbyPlace({
+  place,
+  prices,
+  quality,
+}: Menu & { quality?: number }): ReactNode {
+  const styles = useStyles();
+  const stack = useStack();
+  return (
+    <PlaceRow
+      place={place}
+      quality={quality}
+      note={describePrices(prices)}
+      style={styles.row}
+      onPress={() => stack.navigate('Place', { id: place.id })}
+    />
+  );
+});
+
 function NearbyPlaces({ catalog }: { catalog: Catalog }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
-  const stack = useStack();
   const openAsScout = useOpenAsScout();
   const averages = useQualityAverages();
-  const whereabouts = useWhereabouts();
+  const { origin, radiusMiles, device } = useWhereabouts();
   const [type] = usePreference('lastFilter');
 
+  const menusWithin = useMemo(() => finderOf([...catalog.menus.values()]), [catalog]);
   const menus = useMemo(
-    () => withinReach([...catalog.menus.values()].sort(byPlaceName), whereabouts, type),
-    [catalog, whereabouts, type],
+    () => menusWithin({ origin, radiusMiles }).filter(({ place }) => isOfType(place, type)),
+    [menusWithin, origin, radiusMiles, type],
   );
   const places = useMemo(() => menus.map(({ place }) => place), [menus]);
-  const { origin, device } = whereabouts;
 
   const header = (
     <View style={styles.header}>
@@ -74,14 +92,8 @@ function NearbyPlaces({ catalog }: { catalog: Catalog }): ReactNode {
         <FlatList
           data={menus}
           keyExtractor={({ place }) => place.id}
-          renderItem={({ item: menu }) => (
-            <PlaceRow
-              place={menu.place}
-              quality={averages[menu.place.id]}
-              note={describePrices(menu)}
-              style={styles.row}
-              onPress={() => stack.navigate('Place', { id: menu.place.id })}
-            />
+          renderItem={({ item: { place, prices } }) => (
+            <NearbyPlace place={place} prices={prices} quality={averages[place.id]} />
           )}
           ListHeaderComponent={header}
           ListEmptyComponent={
@@ -100,7 +112,9 @@ function NearbyPlaces({ catalog }: { catalog: Catalog }): ReactNode {
             />
           }
           refreshControl={useRefreshControl()}
-          windowSize={9}
+          initialNumToRender={5}
+          maxToRenderPerBatch={5}
+          windowSize={7}
         />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { COUNTY_BOX, COUNTY_CENTER, isInsideBox } from '@pizza/core/county/boundary';
 import type { Place } from '@pizza/core/places/place';
-import { memo, Suspense, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useWhereabouts } from '../location/location-provider';
 import { useStack } from '../navigation/use-stack';
@@ -20,9 +20,7 @@ export function MapFrame({ height, ...props }: MapProps & Pick<ViewStyle, 'heigh
   const { Map } = useRuntime().platform;
   return (
     <View style={[styles.ground, height ? [styles.panel, { height }] : styles.fill]}>
-      <Suspense>
-        <Map {...props} />
-      </Suspense>
+      <Map {...props} />
     </View>
   );
 }

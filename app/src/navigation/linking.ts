@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { ROUTE_NAMES, ROUTES, TAB_PATHS, type StackParams } from './routes';
+import type { StackParams } from './params';
+import { ROUTE_NAMES, ROUTES, TAB_PATHS } from './routes';
 
 type Linking = LinkingOptions<StackParams>;
 

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ListRow } from '../ui/list-row';
-import { ROUTES, type RouteName, type StackParams } from './routes';
+import type { StackParams } from './params';
+import { ROUTES, type RouteName } from './routes';
 import { useStack } from './use-stack';
 
 type WithoutParams = {

@@ -1,23 +1,14 @@
 import type { Access } from '@pizza/core/accounts/access';
-import type { PlanParams } from '@pizza/core/plan/plan-request';
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabParams = {
-  Prices: undefined;
-  Map: undefined;
-  Plan: PlanParams | undefined;
-  Favorites: undefined;
-  Profile: undefined;
-};
-
-export const TAB_PATHS: Record<keyof TabParams, string> = {
+export const TAB_PATHS = {
   Prices: '',
   Map: 'map',
   Plan: 'plan',
   Favorites: 'favorites',
   Profile: 'profile',
 };
+
+export type TabName = keyof typeof TAB_PATHS;
 
 type RouteFacts = [path: string, title: string, access: Access];
 
@@ -64,20 +55,3 @@ export type RouteName = keyof typeof ROUTES;
 
 export const isRouteName = (name: string): name is RouteName => Object.hasOwn(ROUTES, name);
 export const ROUTE_NAMES = Object.keys(ROUTES).filter(isRouteName);
-
-/** The screens that take more than the id in their path. */
-type OwnParams = {
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Place: { id: string; price?: string };
-  SignIn: { next?: string; id?: string } | undefined;
-  NewPlace: { check?: string } | undefined;
-  EditPrice: { id: string; price?: string };
-};
-
-export type StackParams = OwnParams & {
-  [
-    Name in Exclude<RouteName, keyof OwnParams>
-  ]: (typeof ROUTES)[Name][0] extends `${string}:id${string}` ? { id: string } : undefined;
-};
-
-export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<StackParams, Name>;

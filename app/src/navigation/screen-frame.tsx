@@ -1,13 +1,12 @@
 import type { Access } from '@pizza/core/accounts/access';
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gate } from '../account/gate';
-import { Loading } from '../ui/empty-state';
 import { CrashBoundary } from './crash-boundary';
 import { useStack } from './use-stack';
 
-/** What surrounds each screen: its access rule, its loading state and a way out of a crash. */
+/** What surrounds each screen: its access rule and a way out of a crash. */
 export function ScreenFrame({
   access,
   children,
@@ -21,9 +20,7 @@ export function ScreenFrame({
   return (
     <View role="main" tabIndex={-1} style={[styles.frame, isBehind && styles.gone]}>
       <CrashBoundary onLeave={() => stack.popTo('Tabs', { screen: 'Prices' })}>
-        <Suspense fallback={<Loading />}>
-          {access === 'guest' ? children : <Gate access={access}>{children}</Gate>}
-        </Suspense>
+        {access === 'guest' ? children : <Gate access={access}>{children}</Gate>}
       </CrashBoundary>
     </View>
   );

@@ -5,7 +5,8 @@ import { PriceScreen } from '../prices/price-screen';
 import { MyRatingsScreen } from '../ratings/own-ratings';
 import { lazyScreen } from './lazy-screen';
 import { NotFoundScreen } from './not-found-screen';
-import type { RouteName, ScreenProps } from './routes';
+import type { ScreenProps } from './params';
+import type { RouteName } from './routes';
 
 export const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   Place: PlaceScreen,

@@ -14,7 +14,8 @@ import { PricesScreen } from '../prices/prices-screen';
 import { Icon, type IconName } from '../ui/icon';
 import { useIsWide } from '../ui/theme';
 import { Header } from './header';
-import type { TabParams } from './routes';
+import { useMemberScreens } from './lazy-screen';
+import type { TabParams } from './params';
 import { ScreenFrame } from './screen-frame';
 import { BAR_POSITION, TabBar } from './tab-bar';
 
@@ -35,7 +36,9 @@ export function Tabs(): ReactNode {
   const drops = usePriceDrops();
   useWatchFavorites();
   // Asked at launch, so that a session that has expired takes its saved lists with it.
-  useMember();
+  const member = useMember().data;
+  // Fetched ahead, so that a member's first form does not wait for them.
+  useMemberScreens({ enabled: Boolean(member) });
   return (
     <Tab.Navigator
       backBehavior="history"

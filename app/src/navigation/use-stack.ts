@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { StackParams } from './routes';
+import type { StackParams } from './params';
 
 export const useStack = useNavigation<NativeStackNavigationProp<StackParams>>;

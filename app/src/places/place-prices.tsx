@@ -1,6 +1,6 @@
 import type { Menu } from '@pizza/core/catalog/catalog';
 import { PRICES_MAY_CHANGE, type PriceEntry } from '@pizza/core/prices/price-entry';
-import { cheapestFirst } from '@pizza/core/prices/price-index';
+import { cheapestFirst } from '@pizza/core/prices/sort-keys';
 import { matchesSearch } from '@pizza/core/search';
 import { useState, type ReactNode } from 'react';
 import { useOpenAsScout } from '../account/use-member';

@@ -3,9 +3,10 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useCatalog } from '../catalog/catalog-provider';
 import { MapFrame, NEIGHBORHOOD_SPAN } from '../map/places-map';
 import { NotInCatalog } from '../navigation/not-found-screen';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { PlaceRatings } from '../ratings/place-ratings';
 import { useRefreshControl } from '../runtime/use-refresh-control';
+import { Gradually } from '../ui/gradually';
 import { Columns, Stack } from '../ui/layout';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -31,19 +32,21 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactN
           <PlacePrices menu={menu} />
         </Stack>
         <Stack gap="xl">
-          <MapFrame
-            isStill
-            height={isWide ? 260 : 170}
-            pins={pins}
-            center={place}
-            span={NEIGHBORHOOD_SPAN}
-          />
-          <PlaceRatings placeId={place.id} />
-          {place.osmId && (
-            <Text variant="caption" tone="muted">
-              Place details {OPENSTREETMAP_CREDIT}
-            </Text>
-          )}
+          <Gradually first={0}>
+            <MapFrame
+              isStill
+              height={isWide ? 260 : 170}
+              pins={pins}
+              center={place}
+              span={NEIGHBORHOOD_SPAN}
+            />
+            <PlaceRatings placeId={place.id} />
+            {place.osmId && (
+              <Text variant="caption" tone="muted">
+                Place details {OPENSTREETMAP_CREDIT}
+              </Text>
+            )}
+          </Gradually>
         </Stack>
       </Columns>
     </Screen>

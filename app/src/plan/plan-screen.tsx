@@ -11,6 +11,7 @@ import { usePreference } from '../runtime/runtime';
 import { useRefreshControl } from '../runtime/use-refresh-control';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { Gradually } from '../ui/gradually';
 import { Columns, Section, Stack } from '../ui/layout';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
@@ -81,9 +82,11 @@ function Planner({ catalog, ...screen }: PlanScreenProps & { catalog: Catalog })
             <ShareButton variant="quiet" title={`Pizza: ${title.toLowerCase()}`} path={path} />
           }
         >
-          {plans.slice(0, shown).map((plan, rank) => (
-            <PlanCard key={rank} plan={plan} isBest={rank === 0} />
-          ))}
+          <Gradually first={1}>
+            {plans.slice(0, shown).map((plan, rank) => (
+              <PlanCard key={rank} plan={plan} isBest={rank === 0} />
+            ))}
+          </Gradually>
           {plans.length > shown && (
             <Button
               variant="quiet"

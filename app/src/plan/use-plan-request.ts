@@ -4,7 +4,7 @@ import { readPlanParams, toPlanParams, type PlanRequest } from '@pizza/core/plan
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useMemo } from 'react';
 import { useWhereabouts } from '../location/location-provider';
-import type { TabParams } from '../navigation/routes';
+import type { TabParams } from '../navigation/params';
 import { usePreference, useRuntime } from '../runtime/runtime';
 
 export type PlanScreenProps = BottomTabScreenProps<TabParams, 'Plan'>;

@@ -1,5 +1,6 @@
 import { CATEGORIES, CATEGORY_LABELS } from '@pizza/core/prices/price-entry';
-import { SORTS, type PriceQuery, type Sort } from '@pizza/core/prices/price-list';
+import type { PriceQuery } from '@pizza/core/prices/price-list';
+import { SORTS, type Sort } from '@pizza/core/prices/sort-keys';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWhereabouts } from '../location/location-provider';

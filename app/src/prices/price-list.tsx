@@ -4,13 +4,14 @@ import { useScrollToTop } from '@react-navigation/native';
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { FlatList, View } from 'react-native';
+import { useWindowDimensions, View, VirtualizedList } from 'react-native';
 import { useStack } from '../navigation/use-stack';
 import { PlaceRow } from '../places/place-row';
 import { useQualityAverages } from '../ratings/use-ratings';
@@ -19,14 +20,37 @@ import { KEYBOARD_MANNERS } from '../ui/screen';
 import { space, themed } from '../ui/theme';
 import { PlaceLine } from './place-line';
 import { PriceRow } from './price-row';
-import { useSettled } from './use-settled';
+
+// Both err on the low side, so that a row in view is never taken for one below it.
+const HEIGHT_BESIDE_ROWS = 220;
+const ROW_HEIGHT = 80;
+
+function useOpenPlace(): (entry: PriceEntry) => void {
+  const stack = useStack();
+  return ({ id, place }) => stack.navigate('Place', { id: place.id, price: String(id) });
+}
+
+function Branches({ branches }: { branches: PriceEntry[] }): ReactNode {
+  const styles = useStyles();
+  const averages = useQualityAverages();
+  const openPlace = useOpenPlace();
+  return branches.map((branch) => (
+    <PlaceRow
+      key={branch.id}
+      place={branch.place}
+      quality={averages[branch.place.id]}
+      style={styles.branch}
+      onPress={() => openPlace(branch)}
+    />
+  ));
+}
 
 interface FoldProps {
   entry: PriceEntry;
   branchCount: number;
   /** The same price at each branch, nearest first, while the row is open. */
   branches: PriceEntry[] | null;
-  averages: Partial<Record<string, number>>;
+  quality: number | undefined;
   onToggle: (id: number) => void;
 }
 
@@ -34,14 +58,12 @@ const Fold = memo(function Fold({
   entry,
   branchCount,
   branches,
-  averages,
+  quality,
   onToggle,
 }: FoldProps): ReactNode {
   const styles = useStyles();
-  const stack = useStack();
+  const openPlace = useOpenPlace();
   const isFolded = branchCount > 1;
-  const openPlace = ({ id, place }: PriceEntry): void =>
-    stack.navigate('Place', { id: place.id, price: String(id) });
   return (
     <View testID="fold" style={styles.fold}>
       <PriceRow
@@ -49,17 +71,9 @@ const Fold = memo(function Fold({
         aria-expanded={isFolded ? branches !== null : undefined}
         onPress={() => (isFolded ? onToggle(entry.id) : openPlace(entry))}
       >
-        <PlaceLine place={entry.place} quality={averages[entry.place.id]} branches={branchCount} />
+        <PlaceLine place={entry.place} quality={quality} branches={branchCount} />
       </PriceRow>
-      {branches?.map((branch) => (
-        <PlaceRow
-          key={branch.id}
-          place={branch.place}
-          quality={averages[branch.place.id]}
-          style={styles.branch}
-          onPress={() => openPlace(branch)}
-        />
-      ))}
+      {branches && <Branches branches={branches} />}
     </View>
   );
 });
@@ -73,42 +87,51 @@ interface Props {
 }
 
 export function PriceList({ listing, question, header, empty }: Props): ReactNode {
-  const list = useRef<FlatList<number>>(null);
+  const list = useRef<VirtualizedList<number>>(null);
   const averages = useQualityAverages();
   const [openId, setOpenId] = useState<number | null>(null);
   const toggle = useCallback((id: number) => setOpenId((open) => (open === id ? null : id)), []);
   const [scrolledFor, setScrolledFor] = useState('');
   useScrollToTop(list);
   const isScrolled = scrolledFor === question;
-  const isAtRest = useSettled(question, '') === question;
   const mustReturn = scrolledFor !== '' && !isScrolled;
   useEffect(() => {
     if (mustReturn) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [mustReturn]);
 
-  const { rows, entryAt, branchCountAt, branchesAt } = listing;
+  // A key redraws only the rows in view. Those below catch up once it has been painted.
+  const rowsInView = Math.ceil((useWindowDimensions().height - HEIGHT_BESIDE_ROWS) / ROW_HEIGHT);
+  const lagging = useDeferredValue(listing);
+  function foldAt(at: number): ReactElement {
+    const mayLag = !isScrolled && at >= rowsInView && at < lagging.length;
+    const { entryAt, branchCountAt, branchesAt } = mayLag ? lagging : listing;
+    const entry = entryAt(at);
+    return (
+      <Fold
+        entry={entry}
+        branchCount={branchCountAt(at)}
+        branches={entry.id === openId && branchCountAt(at) > 1 ? branchesAt(at) : null}
+        quality={averages[entry.place.id]}
+        onToggle={toggle}
+      />
+    );
+  }
+
   return (
-    <FlatList
+    <VirtualizedList<number>
       ref={list}
       testID="price-list"
-      data={rows}
+      data={listing}
+      getItemCount={() => listing.length}
+      getItem={(_, position) => position}
       // Keyed by position, a row is rewritten on each key that is typed, not torn down and rebuilt.
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: row }) => (
-        <Fold
-          entry={entryAt(row)}
-          branchCount={branchCountAt(row)}
-          branches={entryAt(row).id === openId && branchCountAt(row) > 1 ? branchesAt(row) : null}
-          averages={averages}
-          onToggle={toggle}
-        />
-      )}
+      keyExtractor={String}
+      renderItem={({ index }) => foldAt(index)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl()}
-      // While the question is changing, only the rows in view are drawn, so that a key redraws few.
-      initialNumToRender={7}
-      windowSize={isScrolled ? 9 : isAtRest ? 4 : 1.2}
+      initialNumToRender={rowsInView}
+      windowSize={isScrolled ? 9 : 3}
       onScroll={({ nativeEvent }) =>
         setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : '')
       }

@@ -8,7 +8,7 @@ import { usePriceEntry } from '../catalog/catalog-provider';
 import { PriceCheck } from '../checks/price-check';
 import { FavoriteButton } from '../favorites/favorite-button';
 import { NotInCatalog } from '../navigation/not-found-screen';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { PlaceRow } from '../places/place-row';
 import { Loaded } from '../runtime/loaded';
 import { usePreference } from '../runtime/runtime';

@@ -1,23 +1,21 @@
 import type { Catalog } from '@pizza/core/catalog/catalog';
 import { PRICES_MAY_CHANGE } from '@pizza/core/prices/price-entry';
-import { indexPrices } from '@pizza/core/prices/price-index';
 import { listPrices } from '@pizza/core/prices/price-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CatalogNotLoaded, useCatalog } from '../catalog/catalog-provider';
 import { DropsBanner } from '../favorites/drops-banner';
 import { useWhereabouts } from '../location/location-provider';
-import { PlacesMap } from '../map/places-map';
-import { useHourlyNow } from '../runtime/clock';
 import { usePreference, useRuntime } from '../runtime/runtime';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { SearchField } from '../ui/field';
 import { Text } from '../ui/text';
 import { space, themed, useIsWide } from '../ui/theme';
+import { MatchesMap } from './matches-map';
 import { NO_FILTERS, PriceFilters } from './price-filters';
 import { PriceList } from './price-list';
-import { useSettled } from './use-settled';
+import { usePriceIndex } from './use-price-index';
 
 export function PricesScreen(): ReactNode {
   const catalog = useCatalog();
@@ -67,16 +65,12 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
 
-  const now = useHourlyNow(catalog);
-  const index = useMemo(() => indexPrices(catalog, now), [catalog, now]);
+  const index = usePriceIndex(catalog);
   const query = useMemo(
     () => ({ ...filters, search, type, origin, radiusMiles }),
     [filters, search, type, origin, radiusMiles],
   );
-  // A key or a tap shows at once, however slow the phone, and the rows follow.
-  const listed = useDeferredValue(query);
-  const listing = useMemo(() => listPrices(index, listed), [index, listed]);
-  const mapped = useSettled(isWide ? listing.places : null, listing.places);
+  const listing = useMemo(() => listPrices(index, query), [index, query]);
 
   function clear(): void {
     setSearch('');
@@ -87,18 +81,13 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
   const isFiltered = Boolean(search || filters.category || filters.kind || type !== 'all');
   return (
     <View style={styles.split}>
-      <View aria-busy={listed !== query} style={[styles.list, isWide && styles.besideMap]}>
+      <View style={[styles.list, isWide && styles.besideMap]}>
         <View style={styles.search}>
-          <SearchField
-            label="Search pizzas or places"
-            value={search}
-            onChangeText={setSearch}
-            onFocus={() => index.texts()}
-          />
+          <SearchField label="Search pizzas or places" value={search} onChangeText={setSearch} />
         </View>
         <PriceList
           listing={listing}
-          question={JSON.stringify({ ...listed, origin: areaName })}
+          question={JSON.stringify({ ...query, origin: areaName })}
           header={
             <>
               <PriceFilters filters={filters} onChange={setFilters} />
@@ -108,7 +97,7 @@ function Prices({ catalog }: { catalog: Catalog }): ReactNode {
           empty={<NoPrices isFiltered={isFiltered && catalog.prices.length > 0} onClear={clear} />}
         />
       </View>
-      {isWide && mapped && <PlacesMap places={mapped} />}
+      {isWide && <MatchesMap places={listing.places} />}
     </View>
   );
 }

@@ -3,13 +3,17 @@ import { formatCents } from '@pizza/core/money';
 import { FULFILLMENT_LABELS, SCORE_LABELS, SCORES } from '@pizza/core/ratings/rating';
 import type { Rating } from '@pizza/core/ratings/rating-schema';
 import { dotted } from '@pizza/core/words';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useModule } from '../runtime/use-module';
 import { PanelItem, Row, Stack } from '../ui/layout';
 import { Tag } from '../ui/notice';
 import { Text } from '../ui/text';
 
-const MaskedWords = lazy(() => import('./masked-words'));
+function MaskedWords({ text }: { text: string }): ReactNode {
+  const filter = useModule('word-filter', () => import('@pizza/core/ratings/word-filter'));
+  return filter.data?.maskFlaggedWords(text);
+}
 
 interface Props {
   rating: Rating;
@@ -46,9 +50,7 @@ export function RatingCard({ rating, title, isMasked, action, children }: Props)
         ))}
       </Row>
       {rating.comment !== '' && (
-        <Suspense>
-          <Text>{isMasked ? <MaskedWords text={rating.comment} /> : rating.comment}</Text>
-        </Suspense>
+        <Text>{isMasked ? <MaskedWords text={rating.comment} /> : rating.comment}</Text>
       )}
       {children}
     </PanelItem>

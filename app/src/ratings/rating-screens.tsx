@@ -3,7 +3,7 @@ import type { Api } from '@pizza/core/api/client';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../catalog/catalog-provider';
 import { NotInCatalog } from '../navigation/not-found-screen';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { ConfirmButton } from '../runtime/confirm-button';
 import { LoadedFresh } from '../runtime/loaded';
 import { useRead } from '../runtime/use-read';

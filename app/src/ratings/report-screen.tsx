@@ -5,7 +5,7 @@ import { usePostingObstacle } from '../account/use-member';
 import { FormChoice, FormText } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useSavedForm } from '../forms/use-saved-form';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/params';
 import { useFinish } from '../navigation/use-finish';
 
 export function ReportRatingScreen({ route: { params } }: ScreenProps<'ReportRating'>): ReactNode {

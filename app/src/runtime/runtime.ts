@@ -1,10 +1,11 @@
-import { matchQuery, QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { AppState } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
+import { keepCatalog } from '../catalog/saved-catalog';
 import type { Platform } from '../platform/platform';
 import { loadPreferences, type Preferences } from './preferences';
-import { CATALOG_SHELF, ratingsShelf, restore, save, type Shelf } from './saved-queries';
+import { onFetched, ratingsShelf, restore, save, type Shelf } from './saved-queries';
 import { openSession, type Session } from './session';
 
 /** What lives for as long as the app does. */
@@ -31,17 +32,18 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
     },
   });
   const preferences = await loadPreferences(storage);
-  const shelves = (): Shelf[] => [CATALOG_SHELF, ratingsShelf(preferences.getState().viewerKey)];
-  const [session] = await Promise.all([
+  const ratings = (): Shelf => ratingsShelf(preferences.getState().viewerKey);
+  const [session, stopSavingCatalog] = await Promise.all([
     openSession(platform, queries, preferences),
-    ...shelves().map((shelf) => restore(queries, storage, shelf)),
+    keepCatalog(queries, storage),
+    restore(queries, storage, ratings()),
   ]);
 
-  const stopSaving = queries.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const shelf = shelves().find(({ queryKey }) => matchQuery({ queryKey }, event.query));
-    if (shelf) void save(queries, storage, shelf);
-  });
+  const stopSavingRatings = onFetched(
+    queries,
+    () => ratings().queryKey,
+    () => void save(queries, storage, ratings()),
+  );
   const refresh = (): void => void queries.invalidateQueries(undefined, { cancelRefetch: false });
   const stopWatchingNetwork = platform.onConnectionChange(refresh);
   const foreground = AppState.addEventListener(
@@ -50,7 +52,8 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
   );
 
   function stop(): void {
-    stopSaving();
+    stopSavingCatalog();
+    stopSavingRatings();
     stopWatchingNetwork();
     foreground.remove();
     queries.clear();

@@ -1,6 +1,4 @@
-import { isIntact } from '@pizza/core/catalog/catalog';
-import type { CatalogDocument } from '@pizza/core/catalog/document';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Storage } from '../platform/platform';
 import { readJson, writeJson } from './stored-json';
 
@@ -20,12 +18,6 @@ interface Saved {
 /** Raise this when a saved reply changes shape: devices then fetch it again. */
 const FORMAT = 1;
 const MAX_QUERIES = 30;
-
-export const CATALOG_SHELF: Shelf = {
-  storageKey: 'catalog',
-  queryKey: ['catalog'],
-  isSound: (document: CatalogDocument) => isIntact(document),
-};
 
 export const ratingsShelf = (viewerKey: string): Shelf => ({
   storageKey: `ratings:${viewerKey}`,
@@ -64,4 +56,16 @@ export function save(client: QueryClient, storage: Storage, shelf: Shelf): Promi
       updatedAt: state.dataUpdatedAt,
     }));
   return writeJson(storage, shelf.storageKey, { format: FORMAT, queries });
+}
+
+/** Calls back each time that a query under a key is fetched, until it is stopped. */
+export function onFetched(
+  client: QueryClient,
+  keyNow: () => QueryKey,
+  listener: () => void,
+): () => void {
+  return client.getQueryCache().subscribe((event) => {
+    const isFetched = event.type === 'updated' && event.action.type === 'success';
+    if (isFetched && matchQuery({ queryKey: keyNow() }, event.query)) listener();
+  });
 }

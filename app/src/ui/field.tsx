@@ -72,7 +72,6 @@ interface SearchProps {
   value: string;
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
-  onFocus?: () => void;
 }
 
 export function SearchField({ label, ...props }: SearchProps): ReactNode {

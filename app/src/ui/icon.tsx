@@ -46,7 +46,7 @@ import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import UsersIcon from 'lucide-react-native/icons/users';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors, type Tone } from './theme';
 
 // Imported one by one, since the package's index would put every icon in the bundle.
@@ -112,7 +112,12 @@ interface Props {
 
 const FIXED_SIZE = { flexShrink: 0 };
 
-export function Icon({ name, size = 20, tone = 'ink', isFilled = false }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'ink',
+  isFilled = false,
+}: Props): ReactNode {
   const Glyph = ICONS[name];
   const color = useColors()[tone];
   return (
@@ -124,4 +129,4 @@ export function Icon({ name, size = 20, tone = 'ink', isFilled = false }: Props)
       style={FIXED_SIZE}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Gradually } from './gradually';
 import { Heading } from './text';
 import { RADIUS, space, themed } from './theme';
 
@@ -39,10 +40,16 @@ export function Panel({ style, ...props }: FlowProps): ReactNode {
   return <Stack style={[styles.panel, styles.padded, style]} {...props} />;
 }
 
+const FIRST_ROWS = 6;
+
 /** A panel of rows with a rule between them. */
 export function RuledPanel({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.panel, styles.ruled]}>{children}</View>;
+  return (
+    <View style={[styles.panel, styles.ruled]}>
+      <Gradually first={FIRST_ROWS}>{children}</Gradually>
+    </View>
+  );
 }
 
 /** One entry of a RuledPanel that needs more than a ListRow. */

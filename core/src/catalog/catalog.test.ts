@@ -1,33 +1,43 @@
-import { aPlace, aPrice, catalogOf } from '../../../test/support/catalogs';
+import { aPlace, aPrice, catalogOf, documentOf } from '../../../test/support/catalogs';
 import { isIntact, openCatalog } from './catalog';
-import { catalogWriter } from './catalog-writer';
-
-function pack({ menus, prices, ...heading }) {
-  const writer = catalogWriter(heading);
-  for (const menu of menus.values()) writer.add(menu);
-  return JSON.parse(JSON.stringify(writer.document));
-}
 
 const [first, second] = [aPlace(), aPlace()];
-const catalog = catalogOf([
+const prices = [
   aPrice(first, { id: 9, kinds: ['cheese', 'gluten_free'], areaSqIn: 78.5, days: null }),
   aPrice(first, { id: 3, category: 'deal', deal: { endsOn: '2027-01-07' } }),
   aPrice(second, { id: 4, kinds: ['cheese', 'gluten_free'], isMeal: false, weightOz: 9 }),
   aPrice(second, { id: 5 }),
-]);
+];
 
 test('a packed catalog opens as it was', () => {
-  expect(openCatalog(pack(catalog), '2027-01-07')).toEqual(catalog);
+  const catalog = openCatalog(documentOf(prices), '2027-01-07');
+  expect(catalog.prices).toEqual(prices);
+  expect([...catalog.menus]).toEqual([
+    [first.id, { place: first, prices: prices.slice(0, 2) }],
+    [second.id, { place: second, prices: prices.slice(2) }],
+  ]);
+});
+
+test('menus come by name, and each row keeps its own id, item and size', () => {
+  const ended = aPrice(aPlace({ name: 'Mid' }), { name: 'Gone', deal: { endsOn: '2027-01-01' } });
+  const [zed, abe] = ['Zed', 'abe'].map((name) => aPrice(aPlace({ name }), { name, label: name }));
+  const { prices: rows, items, sizes } = catalogOf([zed, ended, abe]);
+  expect(rows).toEqual([abe, zed]);
+  expect(rows.map((_, row) => [items.values[items.at[row]], sizes.values[sizes.at[row]]])).toEqual(
+    rows.map(({ item, size }) => [item, size]),
+  );
 });
 
 test('a deal is gone the day after it ends', () => {
-  expect(openCatalog(pack(catalog), '2027-01-08').prices.map(({ id }) => id)).toEqual([9, 4, 5]);
+  expect(openCatalog(documentOf(prices), '2027-01-08').prices.map(({ id }) => id)).toEqual([
+    9, 4, 5,
+  ]);
 });
 
 test('a document that is cut short or of another format is not intact', () => {
-  const short = pack(catalog);
+  const short = documentOf(prices);
   short.prices.item.values.pop();
-  expect([pack(catalog), short, { ...pack(catalog), format: 0 }].map(isIntact)).toEqual([
+  expect([documentOf(prices), short, { ...documentOf(prices), format: 0 }].map(isIntact)).toEqual([
     true,
     false,
     false,
@@ -40,7 +50,7 @@ test('20,000 prices fit one 2 MB entry of Android’s storage, even if no two sh
       orderUrl: `https://example.com/stores/virginia/${store}`,
       phone: '+17035550100',
     });
-    const prices = Array.from({ length: 34 }, (_, item) =>
+    return Array.from({ length: 34 }, (_, item) =>
       aPrice(place, {
         name: `Stone-Baked Special No. ${store}-${item}`,
         label: `${item} oz`,
@@ -48,7 +58,6 @@ test('20,000 prices fit one 2 MB entry of Android’s storage, even if no two sh
         days: store + item / 40,
       }),
     );
-    return { place, prices };
   });
-  expect(Buffer.byteLength(JSON.stringify(pack({ ...catalog, menus })))).toBeLessThan(2_000_000);
+  expect(Buffer.byteLength(JSON.stringify(documentOf(menus.flat())))).toBeLessThan(2_000_000);
 });

@@ -26,12 +26,18 @@ export function columnWriter<Value>(): ColumnWriter<Value> {
   };
 }
 
-/** The full list again. Each distinct value is revived once, and its repeats share the result. */
-export function expandColumn<Stored, Value>(
-  column: Column<Stored>,
+/** A column ready to read: the value of row n is `values[at[n]]`. */
+export interface OpenColumn<Value> {
+  values: Value[];
+  at: Uint32Array;
+}
+
+/** Each distinct value is revived once, and its repeats share the result. */
+export function openColumn<Stored, Value>(
+  { values, refs }: Column<Stored>,
   revive: (stored: Stored) => Value,
-): Value[] {
-  const values = column.values.map(revive);
-  let unused = 0;
-  return column.refs.map((ref) => values[ref === 0 ? unused++ : ref - 1]);
+): OpenColumn<Value> {
+  const at = new Uint32Array(refs);
+  for (let row = 0, unused = 0; row < refs.length; row++) at[row] = (at[row] || ++unused) - 1;
+  return { values: values.map(revive), at };
 }

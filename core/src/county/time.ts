@@ -13,7 +13,11 @@ export function countyTime(epochMs: number): DateTime {
 
 /** The date on the county's calendar, as YYYY-MM-DD. Such dates compare correctly as strings. */
 export function countyDay(epochMs: number): string {
-  return countyTime(epochMs).toFormat('yyyy-MM-dd');
+  // Loading the zone's rules would hold up the first screen, and they matter for only an hour a day.
+  const [inWinter, inSummer] = [5, 4].map(
+    (hours) => new Date(epochMs - hours * HOUR_MS).toISOString().split('T')[0],
+  );
+  return inWinter === inSummer ? inWinter : countyTime(epochMs).toFormat('yyyy-MM-dd');
 }
 
 /** "Jan 7, 2027" for a YYYY-MM-DD date. */

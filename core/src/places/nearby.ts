@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { milesBetween, type Point } from '../county/distance';
 import type { Place, PlaceType } from './place';
 
@@ -11,25 +12,23 @@ export interface Reach {
 
 export type Near<Item> = Item & { miles: number | null };
 
-/** A plain comparison, since localeCompare is slow on phones. */
-export function byPlaceName(
-  { place: a }: { place: Place },
-  { place: b }: { place: Place },
-): number {
-  const [first, second] = [a.name.toLowerCase(), b.name.toLowerCase()];
-  return first === second ? 0 : first < second ? -1 : 1;
+/** Those within reach, nearest first. With no origin nothing is out of reach, and the order stays. */
+export type Finder<Item> = (reach: Reach) => Near<Item>[];
+
+/** It remembers the distances from its last origin, since a resident asks many things from one spot. */
+export function finderOf<Item extends { place: Place }>(items: readonly Item[]): Finder<Item> {
+  const from = memoizeOne((origin: Point | null): Near<Item>[] => {
+    if (!origin) return items.map((item) => ({ miles: null, ...item }));
+    return items
+      .map((item) => ({ miles: milesBetween(origin, item.place), ...item }))
+      .sort((a, b) => a.miles - b.miles);
+  });
+  return ({ origin, radiusMiles }) =>
+    radiusMiles === null
+      ? from(origin)
+      : from(origin).filter(({ miles }) => (miles ?? 0) <= radiusMiles);
 }
 
-/** Those within reach, nearest first. With no origin nothing is out of reach, and the order stays. */
-export function withinReach<Item extends { place: Place }>(
-  items: readonly Item[],
-  { origin, radiusMiles }: Reach,
-  type: TypeFilter = 'all',
-): Near<Item>[] {
-  const ofType = type === 'all' ? items : items.filter(({ place }) => place.type === type);
-  if (!origin) return ofType.map((item) => ({ miles: null, ...item }));
-  return ofType
-    .map((item) => ({ miles: milesBetween(origin, item.place), ...item }))
-    .filter(({ miles }) => radiusMiles === null || miles <= radiusMiles)
-    .sort((a, b) => a.miles - b.miles);
+export function isOfType({ type }: Place, filter: TypeFilter): boolean {
+  return filter === 'all' || type === filter;
 }

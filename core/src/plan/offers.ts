@@ -1,5 +1,5 @@
 import type { Catalog } from '../catalog/catalog';
-import { byPlaceName } from '../places/nearby';
+import { finderOf, type Finder } from '../places/nearby';
 import type { Place } from '../places/place';
 import { freshnessOf, isDoubtful } from '../prices/freshness';
 import type { PriceEntry } from '../prices/price-entry';
@@ -31,8 +31,8 @@ export interface Buyer {
   memberships: readonly string[];
 }
 
-export function offersOf({ menus, taxRates }: Catalog, now: number): PlaceOffers[] {
-  return [...menus.values()].sort(byPlaceName).map(({ place, prices }) => {
+export function offersOf({ menus, taxRates }: Catalog, now: number): Finder<PlaceOffers> {
+  const places = Array.from(menus.values(), ({ place, prices }) => {
     const offers: Offer[] = [];
     for (const entry of prices) {
       const crumbs = crumbsIn(entry.size);
@@ -49,6 +49,7 @@ export function offersOf({ menus, taxRates }: Catalog, now: number): PlaceOffers
     }
     return { place, offers: offers.sort((a, b) => a.cost / a.crumbs - b.cost / b.crumbs) };
   });
+  return finderOf(places);
 }
 
 /** Whether this buyer wants the offer and can have it today. */

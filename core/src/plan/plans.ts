@@ -1,5 +1,5 @@
 import type { Point } from '../county/distance';
-import { withinReach, type Near } from '../places/nearby';
+import type { Finder, Near } from '../places/nearby';
 import { chainKey, type Place } from '../places/place';
 import type { PriceEntry } from '../prices/price-entry';
 import { CRUMBS_PER_SLICE, slicesNeeded } from '../value/portions';
@@ -30,7 +30,8 @@ export interface Plan {
   rank: number;
 }
 
-interface Candidate extends Near<PlaceOffers> {
+interface Candidate {
+  near: Near<PlaceOffers>;
   isDoubtful: boolean;
   feeCents: number | null;
   minimumCents: number;
@@ -41,37 +42,39 @@ interface Candidate extends Near<PlaceOffers> {
 const TIER = 1e10;
 
 /** By total, except that an unknown fee ranks after every known one, and stale prices after all. */
-function rankOf(
-  { isDoubtful, feeCents }: Pick<Candidate, 'isDoubtful' | 'feeCents'>,
-  totalCents: number,
-): number {
+function rankOf(totalCents: number, feeCents: number | null, isDoubtful: boolean): number {
   return (isDoubtful ? 2 * TIER : 0) + (feeCents === null ? TIER : 0) + totalCents;
 }
 
 /** A place is planned from the prices that we trust, and from stale ones only if it has no others. */
-function candidateAt(near: Near<PlaceOffers>, query: PlanQuery, crumbs: number): Candidate[] {
+function candidateAt(near: Near<PlaceOffers>, query: PlanQuery, crumbs: number): Candidate | null {
   const { place, offers } = near;
   const best =
     offers.find((offer) => !offer.isDoubtful && suits(offer, query)) ??
     offers.find((offer) => offer.isDoubtful && suits(offer, query));
-  if (!best) return [];
+  if (!best) return null;
+  const { isDoubtful } = best;
   const isDelivery = query.handoff === 'delivery';
-  const terms = {
-    isDoubtful: best.isDoubtful,
-    feeCents: isDelivery ? place.deliveryFeeCents : 0,
-    minimumCents: isDelivery ? (place.deliveryMinimumCents ?? 0) : 0,
-  };
+  const feeCents = isDelivery ? place.deliveryFeeCents : 0;
+  const minimumCents = isDelivery ? (place.deliveryMinimumCents ?? 0) : 0;
   const atBestValue = Math.floor((crumbs * best.cost) / best.crumbs / COST_PER_CENT);
-  const leastTotal = Math.max(atBestValue, terms.minimumCents) + (terms.feeCents ?? 0);
-  return [{ ...near, ...terms, bestRank: rankOf(terms, leastTotal) }];
+  const leastTotal = Math.max(atBestValue, minimumCents) + (feeCents ?? 0);
+  return {
+    near,
+    isDoubtful,
+    feeCents,
+    minimumCents,
+    bestRank: rankOf(leastTotal, feeCents, isDoubtful),
+  };
 }
 
 function planAt(candidate: Candidate, query: PlanQuery, crumbs: number): Plan {
-  const { place, miles, feeCents } = candidate;
-  const offers = candidate.offers.filter(
-    (offer) => offer.isDoubtful === candidate.isDoubtful && suits(offer, query),
+  const { near, isDoubtful, feeCents, minimumCents } = candidate;
+  const { place, miles } = near;
+  const offers = near.offers.filter(
+    (offer) => offer.isDoubtful === isDoubtful && suits(offer, query),
   );
-  const order = cheapestOrder(offers, crumbs, candidate.minimumCents);
+  const order = cheapestOrder(offers, crumbs, minimumCents);
   const sum = (part: 'cost' | 'crumbs'): number =>
     order.reduce((total, { choice, quantity }) => total + choice[part] * quantity, 0);
 
@@ -92,9 +95,9 @@ function planAt(candidate: Candidate, query: PlanQuery, crumbs: number): Plan {
     oldest: lines
       .map(({ entry }) => entry)
       .reduce((a, b) => ((b.refreshedAt ?? 0) < (a.refreshedAt ?? 0) ? b : a)),
-    isDoubtful: candidate.isDoubtful,
+    isDoubtful,
     otherBranches: 0,
-    rank: rankOf(candidate, totalCents),
+    rank: rankOf(totalCents, feeCents, isDoubtful),
   };
 }
 
@@ -121,11 +124,16 @@ function insert(ranking: Plan[], plan: Plan): void {
  * The best `limit` places to feed the party, each with its cheapest order. Places are tried from
  * the most promising down, until none that is left could enter the ranking.
  */
-export function rankPlans(places: readonly PlaceOffers[], query: PlanQuery, limit: number): Plan[] {
+export function rankPlans(
+  placesWithin: Finder<PlaceOffers>,
+  query: PlanQuery,
+  limit: number,
+): Plan[] {
   const crumbs = slicesNeeded(query) * CRUMBS_PER_SLICE;
   if (crumbs === 0) return [];
-  const candidates = withinReach(places, query)
-    .flatMap((near) => candidateAt(near, query, crumbs))
+  const candidates = placesWithin(query)
+    .map((near) => candidateAt(near, query, crumbs))
+    .filter((candidate) => candidate !== null)
     .sort((a, b) => a.bestRank - b.bestRank);
 
   const ranking: Plan[] = [];

@@ -15,11 +15,11 @@ function list(prices, query = {}) {
     origin: null,
     radiusMiles: null,
   };
-  const { rows, entryAt, branchCountAt } = listPrices(indexPrices(catalogOf(prices), NOW), {
+  const { length, entryAt, branchCountAt } = listPrices(indexPrices(catalogOf(prices), NOW), {
     ...everything,
     ...query,
   });
-  return [...rows].map((row) => ({ ...entryAt(row), branches: branchCountAt(row) }));
+  return Array.from({ length }, (_, at) => ({ ...entryAt(at), branches: branchCountAt(at) }));
 }
 const names = (prices, query?) => list(prices, query).map(({ item }) => item.name);
 
@@ -100,6 +100,16 @@ describe('folding', () => {
       expect(list([aPrice(branch(1)), aPrice(branch(2), difference)])).toHaveLength(2);
     },
   );
+
+  test('letter case alone does not keep a branch apart', () => {
+    const shouting = aPlace({ chainName: 'CHAIN' });
+    expect(
+      list([
+        aPrice(branch(1), { label: 'Large' }),
+        aPrice(shouting, { name: 'CHEESE', label: 'LARGE' }),
+      ]),
+    ).toMatchObject([{ branches: 2 }]);
+  });
 
   test('places that are not of one chain never fold', () => {
     expect(

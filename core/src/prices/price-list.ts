@@ -1,14 +1,10 @@
-import { withinReach, type Reach, type TypeFilter } from '../places/nearby';
+import { isOfType, type Reach, type TypeFilter } from '../places/nearby';
 import type { Place } from '../places/place';
 import { searchWords } from '../search';
 import type { Kind } from '../value/kinds';
 import type { Category, PriceEntry } from './price-entry';
 import type { PriceIndex } from './price-index';
-
-export const SORTS = ['price', 'value', 'distance', 'freshness'] as const;
-
-/** With no origin, the distance sort goes by the place's name. */
-export type Sort = (typeof SORTS)[number];
+import { SORT_KEYS, type Sort } from './sort-keys';
 
 export interface PriceQuery extends Reach {
   search: string;
@@ -18,112 +14,100 @@ export interface PriceQuery extends Reach {
   sort: Sort;
 }
 
+/** The prices that match, in order. A chain's equal prices take one position, as the nearest. */
 export interface PriceList {
-  /** One row of the index for each fold: that of the nearest branch that matches. */
-  rows: Uint32Array;
+  length: number;
   /** The places that have a match. */
   places: Place[];
-  entryAt: (row: number) => PriceEntry;
-  branchCountAt: (row: number) => number;
+  entryAt: (position: number) => PriceEntry;
+  branchCountAt: (position: number) => number;
   /** The same price at each branch that matches, nearest first. */
-  branchesAt: (row: number) => PriceEntry[];
+  branchesAt: (position: number) => PriceEntry[];
 }
 
 // This runs on every key, in an engine with no JIT, hence the typed arrays and plain loops.
 
-// Each word of the search is one bit, which a row's item, size or place may supply. The lowest bit
-// is the category and kind filters', which only its item can.
+/**
+ * Each word of the search is one bit, which a row's item, size or menu may supply. The lowest bit
+ * is the category and kind filters', which only its item can. A row with all the bits matches.
+ */
+type Bits = Record<'items' | 'sizes' | 'menus', Int32Array> & { all: number };
+
 const PASSES_FILTERS = 1;
 const MAX_WORDS = 29;
 
-function wordBits(words: string[], count: number, getTexts: () => string[]): Int32Array {
-  const bits = new Int32Array(count);
-  const texts = words.length > 0 ? getTexts() : [];
+function bitsFor({ catalog, texts }: PriceIndex, { search, category, kind }: PriceQuery): Bits {
+  const items = catalog.items.values;
+  const words = searchWords(search).slice(0, MAX_WORDS);
+  const bits = {
+    items: new Int32Array(items.length).fill(PASSES_FILTERS),
+    sizes: new Int32Array(catalog.sizes.values.length),
+    menus: new Int32Array(catalog.menus.size),
+    all: (2 << words.length) - 1,
+  };
+  if (category || kind) {
+    for (let at = 0; at < items.length; at++) {
+      const item = items[at];
+      if ((category && item.category !== category) || (kind && !item.kinds.includes(kind)))
+        bits.items[at] = 0;
+    }
+  }
   words.forEach((word, position) => {
-    for (let at = 0; at < count; at++) if (texts[at].includes(word)) bits[at] |= 2 << position;
+    for (const part of ['items', 'sizes', 'menus'] as const) {
+      const [own, text] = [bits[part], texts()[part]];
+      for (let at = 0; at < text.length; at++)
+        if (text[at].includes(word)) own[at] |= 2 << position;
+    }
   });
   return bits;
 }
 
-/** The rows that match, from the nearest place to the farthest. */
-function findMatches(
-  index: PriceIndex,
-  query: PriceQuery,
-): { matches: Uint32Array; places: Place[] } {
-  const { items, itemOf, sizeOf } = index;
-  const { category, kind } = query;
-  const words = searchWords(query.search).slice(0, MAX_WORDS);
-  const allBits = (2 << words.length) - 1;
-  const menus = withinReach(index.menus, query, query.type);
-  const itemBits = wordBits(words, items.length, () => index.texts().items);
-  const sizeBits = wordBits(words, index.sizes.length, () => index.texts().sizes);
-  const menuBits = wordBits(words, menus.length, () => menus.map(({ text }) => text));
-  for (let at = 0; at < items.length; at++) {
-    if (category !== null && items[at].category !== category) continue;
-    if (kind === null || items[at].kinds.includes(kind)) itemBits[at] |= PASSES_FILTERS;
-  }
-
-  const matches = new Uint32Array(itemOf.length);
-  const places: Place[] = [];
-  let count = 0;
-  for (let at = 0; at < menus.length; at++) {
-    const { place, start, end } = menus[at];
-    const placeBits = menuBits[at];
-    const countBefore = count;
-    for (let row = start; row < end; row++) {
-      if ((placeBits | itemBits[itemOf[row]] | sizeBits[sizeOf[row]]) === allBits)
-        matches[count++] = row;
-    }
-    if (count > countBefore) places.push(place);
-  }
-  return { matches: matches.subarray(0, count), places };
-}
-
-/** The first match of each fold, and how many matches each fold has. */
-function fold(
-  matches: Uint32Array,
-  foldOf: Uint32Array,
-): Record<'nearest' | 'branchCounts', Uint32Array> {
-  const branchCounts = new Uint32Array(foldOf.length);
-  const nearest = new Uint32Array(matches.length);
-  let count = 0;
-  for (let at = 0, end = matches.length; at < end; at++) {
-    const row = matches[at];
-    if (branchCounts[foldOf[row]]++ === 0) nearest[count++] = row;
-  }
-  return { nearest: nearest.subarray(0, count), branchCounts };
-}
-
-/**
- * A stable sort with no comparison function to call. Position and key become the low and high
- * halves of a float, and positive floats sort as their bits do.
- */
-function sortBy(rows: Uint32Array, keys: Uint32Array): Uint32Array {
-  const count = rows.length;
-  const halves = new Uint32Array(count * 2);
-  for (let at = 0; at < count; at++) {
-    halves[at * 2] = at;
-    halves[at * 2 + 1] = keys[rows[at]];
-  }
-  new Float64Array(halves.buffer).sort();
-  const sorted = new Uint32Array(count);
-  for (let at = 0; at < count; at++) sorted[at] = rows[halves[at * 2]];
-  return sorted;
-}
-
 export function listPrices(index: PriceIndex, query: PriceQuery): PriceList {
-  const { entries, foldOf } = index;
-  const { matches, places } = findMatches(index, query);
-  const { nearest, branchCounts } = fold(matches, foldOf);
+  const { catalog, folds } = index;
+  const { prices } = catalog;
+  const [itemAt, sizeAt] = [catalog.items.at, catalog.sizes.at];
+  const { items, sizes, menus, all } = bitsFor(index, query);
+  const keys = index.keysBy(SORT_KEYS[query.sort]);
+
+  // The rows that match, from the nearest place to the farthest.
+  const matches = new Uint32Array(prices.length);
+  const branchCounts = new Uint32Array(prices.length);
+  // A stable sort with no comparison function to call: a fold's first match and its key are the
+  // low and high halves of a float, and positive floats sort as their bits do.
+  const order = new Float64Array(prices.length);
+  const halves = new Uint32Array(order.buffer);
+  const places: Place[] = [];
+  let matchCount = 0;
+  let length = 0;
+
+  for (const { place, at, start, end } of index.menusWithin(query)) {
+    if (!isOfType(place, query.type)) continue;
+    const menuBits = menus[at];
+    const matchesBefore = matchCount;
+    const lengthBefore = length;
+    for (let row = start; row < end; row++) {
+      if ((menuBits | items[itemAt[row]] | sizes[sizeAt[row]]) !== all) continue;
+      if (branchCounts[folds[row]]++ === 0) {
+        halves[length * 2] = matchCount;
+        halves[length++ * 2 + 1] = keys[row];
+      }
+      matches[matchCount++] = row;
+    }
+    if (matchCount > matchesBefore) places.push(place);
+    if (query.sort === 'distance') order.subarray(lengthBefore, length).sort();
+  }
+  if (query.sort !== 'distance') order.subarray(0, length).sort();
+
+  const rowAt = (position: number): number => matches[halves[position * 2]];
   return {
-    rows: query.sort === 'distance' ? nearest : sortBy(nearest, index.keys[query.sort]),
+    length,
     places,
-    entryAt: (row) => entries[row],
-    branchCountAt: (row) => branchCounts[foldOf[row]],
-    branchesAt: (row) =>
-      Array.from(
-        matches.filter((match) => foldOf[match] === foldOf[row]),
-        (match) => entries[match],
-      ),
+    entryAt: (position) => prices[rowAt(position)],
+    branchCountAt: (position) => branchCounts[folds[rowAt(position)]],
+    branchesAt(position) {
+      const fold = folds[rowAt(position)];
+      const rows = matches.subarray(0, matchCount).filter((row) => folds[row] === fold);
+      return Array.from(rows, (row) => prices[row]);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { describeCounts } from '@pizza/core/imports/summary';
 import { counted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useStack } from '../../navigation/use-stack';
 import { LoadedFresh } from '../../runtime/loaded';
 import { Button } from '../../ui/button';

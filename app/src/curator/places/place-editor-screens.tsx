@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { FormToggle } from '../../forms/fields';
 import { FormScreen } from '../../forms/form-screen';
 import { useSavedForm } from '../../forms/use-saved-form';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useFinish } from '../../navigation/use-finish';
 import { LoadedFresh } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';

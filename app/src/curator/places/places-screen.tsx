@@ -4,7 +4,7 @@ import { timeAgo } from '@pizza/core/prices/freshness';
 import { matchesSearch } from '@pizza/core/search';
 import { counted, dotted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { shortAddress } from '../../places/place-row';
 import { useNow } from '../../runtime/clock';
 import { Loaded } from '../../runtime/loaded';

@@ -12,7 +12,7 @@ import { AS_DOLLARS, FormChoice, FormDate, FormText, FormToggle } from '../../fo
 import { FormScreen } from '../../forms/form-screen';
 import { AS_IF_TYPED, useSavedForm } from '../../forms/use-saved-form';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useFinish } from '../../navigation/use-finish';
 import { LoadedFresh } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';

@@ -6,7 +6,7 @@ import { AS_DECIMAL, FormChoice, FormText } from '../../forms/fields';
 import { Submit } from '../../forms/form-screen';
 import { typed } from '../../forms/typed';
 import { useSavedForm } from '../../forms/use-saved-form';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { LoadedFresh } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';
 import { useWrite } from '../../runtime/use-write';

@@ -2,7 +2,7 @@ import type { PlaceSummary } from '@pizza/core/api/curation';
 import { DAY_MS } from '@pizza/core/county/time';
 import { counted, dotted } from '@pizza/core/words';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/params';
 import { useNow } from '../../runtime/clock';
 import { LoadedFresh, NotLoaded } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';

@@ -1,3 +1,4 @@
+import type { Area } from '@pizza/core/county/areas';
 import { findArea, TOWNS } from '@pizza/core/county/areas';
 import { COUNTY_OUTLINE } from '@pizza/core/county/boundary';
 import { memoize } from '@pizza/core/memoize';
@@ -34,19 +35,27 @@ function element(className: string, text = ''): HTMLElement {
 }
 
 /** Keeps a group of layers drawn for the map's view, until the returned function is called. */
-function drawOn(
-  map: L.Map,
-  event: 'moveend' | 'zoomend',
-  layersInView: () => L.Layer[],
-): () => void {
+function drawOn(map: L.Map, layersIn: (view: L.LatLngBounds) => L.Layer[]): () => void {
   const group = L.layerGroup().addTo(map);
   function draw(): void {
-    const layers = layersInView();
+    const layers = layersIn(map.getBounds().pad(0.2));
     for (const layer of group.getLayers()) if (!layers.includes(layer)) group.removeLayer(layer);
     for (const layer of layers) group.addLayer(layer);
   }
-  map.on(event, draw).whenReady(draw);
-  return () => void map.off(event, draw).removeLayer(group);
+  map.on('moveend', draw).whenReady(draw);
+  return () => void map.off('moveend', draw).removeLayer(group);
+}
+
+/** The towns whose names do not collide at the map's zoom. */
+function townsThatFit(map: L.Map): Area[] {
+  const taken = new Map<Area, L.Point>();
+  for (const town of TOWNS_BY_NOTE) {
+    const at = map.project(town);
+    const collides = ({ x, y }: L.Point): boolean =>
+      Math.abs(x - at.x) < 96 && Math.abs(y - at.y) < 40;
+    if (![...taken.values()].some(collides)) taken.set(town, at);
+  }
+  return [...taken.keys()];
 }
 
 /** The county's outline and towns, under the tiles, where they show if the tiles do not come. */
@@ -54,22 +63,25 @@ export function drawCounty(map: L.Map): void {
   const pane = 'county';
   map.createPane(pane).setAttribute('aria-hidden', 'true');
   L.polygon([...COUNTY_OUTLINE], { pane, className: 'map-county', interactive: false }).addTo(map);
-  drawOn(map, 'zoomend', () => {
-    const taken: L.Point[] = [];
-    return TOWNS_BY_NOTE.flatMap((town) => {
-      const at = map.project(town);
-      if (taken.some(({ x, y }) => Math.abs(x - at.x) < 96 && Math.abs(y - at.y) < 40)) return [];
-      taken.push(at);
-      const icon = L.divIcon({
-        html: element('', town.name),
-        className: 'map-town',
-        iconSize: [140, 16],
-      });
-      return [
-        L.marker(town, { pane, icon, interactive: false, keyboard: false, zIndexOffset: 10_000 }),
-      ];
+  const labelOf = memoize((town: Area) => {
+    const icon = L.divIcon({
+      html: element('', town.name),
+      className: 'map-town',
+      iconSize: [140, 16],
+    });
+    return L.marker(town, {
+      pane,
+      icon,
+      interactive: false,
+      keyboard: false,
+      zIndexOffset: 10_000,
     });
   });
+  drawOn(map, (view) =>
+    townsThatFit(map)
+      .filter((town) => view.contains(L.latLng(town)))
+      .map(labelOf),
+  );
 }
 
 export function tileLayer(template: string): L.Layer {
@@ -102,11 +114,10 @@ export function drawPins(
     (marker: Marker) => markerLayer(marker, onPressPin ? () => press(marker) : null),
     ({ key }) => key,
   );
-  return drawOn(map, 'moveend', () => {
-    const view = map.getBounds().pad(0.2);
-    return markersIn(
+  return drawOn(map, (view) =>
+    markersIn(
       [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
       map.getZoom(),
-    ).map(layerOf);
-  });
+    ).map(layerOf),
+  );
 }

@@ -3,7 +3,7 @@ import './leaflet-map.css';
 import L from 'leaflet';
 import { use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useSite } from '../../catalog/use-site';
-import { MAX_ZOOM } from '../../map/clusters';
+import { MAX_ZOOM, MIN_ZOOM } from '../../map/clusters';
 import { SchemeContext, useColors } from '../../ui/theme';
 import type { MapProps } from '../platform';
 import { drawCounty, drawPins, tileLayer } from './leaflet-layers';
@@ -14,7 +14,7 @@ const DEGREES_PER_PIXEL = (360 / 256) * Math.cos((38.8 * Math.PI) / 180);
 function createMap(container: HTMLElement, isStill: boolean): L.Map {
   const moves = !isStill;
   const map = L.map(container, {
-    minZoom: 8,
+    minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     zoomSnap: 0.25,
     zoomControl: moves,
@@ -35,7 +35,7 @@ function show(map: L.Map, layer: L.Layer): () => void {
   return () => void layer.remove();
 }
 
-export default function LeafletMap({
+export function LeafletMap({
   pins,
   center,
   span,

@@ -1,8 +1,8 @@
-import { lazy } from 'react';
 import { commonParts, filePicker } from '../common-parts';
 import type { Locator, Platform } from '../platform';
 import { focusKeeper } from './focus';
 import { WebDatePicker } from './web-date-picker';
+import { WebMap } from './web-map';
 
 const locator: Locator = {
   isAllowed: async () =>
@@ -32,7 +32,7 @@ export const webPlatform: Platform = {
   origin: window.location.origin,
   tokenStore: null,
   locator,
-  Map: lazy(() => import('./leaflet-map')),
+  Map: WebMap,
   DatePicker: WebDatePicker,
   pickFile: filePicker(async ({ file }) => new Uint8Array(await new Response(file).arrayBuffer())),
   afterNavigating: focusKeeper(),
