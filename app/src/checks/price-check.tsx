@@ -7,7 +7,7 @@ import { useStack } from '../navigation/use-stack';
 import { useWrite } from '../runtime/use-write';
 import { Button } from '../ui/button';
 import { Row, Section } from '../ui/layout';
-import { Failure, Notice } from '../ui/notice';
+import { Failure, Notice, Obstacle } from '../ui/notice';
 
 type OneTap = 'still_right' | 'no_longer_sold';
 
@@ -49,11 +49,7 @@ export function PriceCheck({ entry }: { entry: PriceEntry }): ReactNode {
         />
         <Button {...button} label="No longer sold" onPress={() => say('no_longer_sold')} />
       </Row>
-      {obstacle && (
-        <Notice kind="warning" icon="offline">
-          {obstacle}
-        </Notice>
-      )}
+      <Obstacle message={obstacle} />
       <Failure message={check.failure} />
       {outcome && !check.failure && (
         <Notice kind="good">{`Thanks! ${CHECK_OUTCOME_LABELS[outcome]}.`}</Notice>

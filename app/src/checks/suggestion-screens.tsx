@@ -1,14 +1,14 @@
 import { itemSuggestionSchema, placeSuggestionSchema } from '@pizza/core/checks/check-schema';
 import { formatCents, readDollars } from '@pizza/core/money';
-import { PLACE_TYPE_LABELS, PLACE_TYPES } from '@pizza/core/places/place';
-import { CATEGORIES, CATEGORY_LABELS, type PriceEntry } from '@pizza/core/prices/price-entry';
+import { type PriceEntry } from '@pizza/core/prices/price-entry';
 import { priceCentsSchema } from '@pizza/core/prices/price-schema';
 import { dotted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { usePostingObstacle } from '../account/use-member';
 import { useCatalog, usePriceEntry } from '../catalog/catalog-provider';
-import { AS_DOLLARS, FormChoice, FormText } from '../forms/fields';
+import { AS_CATEGORY, AS_DOLLARS, AS_PLACE_TYPE } from '../forms/field-kinds';
+import { FormChoice, FormText } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { typed } from '../forms/typed';
 import { useSavedForm } from '../forms/use-saved-form';
@@ -70,13 +70,7 @@ export function SuggestItemScreen({ route }: ScreenProps<'SuggestItem'>): ReactN
     <FormScreen form={form} action={SEND} obstacle={usePostingObstacle()}>
       {place && <Heading>{place.name}</Heading>}
       <FormText form={form} name="itemName" label="Item" />
-      <FormChoice
-        form={form}
-        name="category"
-        label="Category"
-        options={CATEGORIES}
-        nameOf={(category) => CATEGORY_LABELS[category]}
-      />
+      <FormChoice {...AS_CATEGORY} form={form} name="category" />
       <FormText
         form={form}
         name="sizeLabel"
@@ -98,13 +92,7 @@ export function SuggestPlaceScreen(): ReactNode {
   return (
     <FormScreen form={form} action={SEND} obstacle={usePostingObstacle()}>
       <FormText form={form} name="name" label="Name" autoCapitalize="words" />
-      <FormChoice
-        form={form}
-        name="type"
-        label="Type"
-        options={PLACE_TYPES}
-        nameOf={(type) => PLACE_TYPE_LABELS[type]}
-      />
+      <FormChoice {...AS_PLACE_TYPE} form={form} name="type" />
       <FormText
         form={form}
         name="address"

@@ -22,14 +22,6 @@ export interface Bound<Typed extends FieldValues, Name = Path<Typed>> extends Om
   name: Name;
 }
 
-export const AS_DECIMAL = { inputMode: 'decimal' } satisfies InputProps;
-export const AS_DOLLARS = { ...AS_DECIMAL, placeholder: '$0.00' } satisfies InputProps;
-export const AS_LINK = {
-  inputMode: 'url',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies InputProps;
-
 export function FormText<Typed extends FieldValues>({
   form,
   name,

@@ -4,7 +4,7 @@ import { useStack } from '../navigation/use-stack';
 import { useRuntime } from '../runtime/runtime';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { Failure, Notice } from '../ui/notice';
+import { Failure, Obstacle } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import type { Saving } from './use-saved-form';
@@ -20,11 +20,7 @@ export function Submit({ form, action, obstacle }: SubmitProps): ReactNode {
   return (
     <>
       <Failure message={form.failure} />
-      {obstacle && (
-        <Notice kind="warning" icon="offline">
-          {obstacle}
-        </Notice>
-      )}
+      <Obstacle message={obstacle} />
       {/* After a failure the user is told to try again, so they must be able to. */}
       <Button
         label={action}

@@ -2,15 +2,14 @@ import type { ReplyOf } from '@pizza/core/api/contract';
 import type { OwnRating } from '@pizza/core/api/ratings';
 import type { ReactNode } from 'react';
 import { useStack } from '../navigation/use-stack';
-import { Loaded, LoadedPages } from '../runtime/loaded';
+import { PagedScreen } from '../runtime/list-screen';
+import { Loaded } from '../runtime/loaded';
 import { useRuntime } from '../runtime/runtime';
 import { usePages, type Pages } from '../runtime/use-read';
-import { useRefreshControl } from '../runtime/use-refresh-control';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { RuledPanel, Section } from '../ui/layout';
 import { Notice } from '../ui/notice';
-import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { RatingCard } from './rating-card';
 
@@ -78,13 +77,11 @@ export function LatestOwnRatings(): ReactNode {
 
 export function MyRatingsScreen(): ReactNode {
   return (
-    <Screen refreshControl={useRefreshControl()}>
-      <LoadedPages
-        query={useOwnRatings()}
-        empty={<EmptyState icon="star" title="No ratings yet" advice={HOW_TO_RATE} />}
-      >
-        {ownCard}
-      </LoadedPages>
-    </Screen>
+    <PagedScreen
+      query={useOwnRatings()}
+      empty={<EmptyState icon="star" title="No ratings yet" advice={HOW_TO_RATE} />}
+    >
+      {ownCard}
+    </PagedScreen>
   );
 }

@@ -10,7 +10,7 @@ import { usePreference } from '../runtime/runtime';
 import { Button, IconButton } from '../ui/button';
 import { Figure } from '../ui/figure';
 import { Panel, Row, Section } from '../ui/layout';
-import { Notice } from '../ui/notice';
+import { Obstacle } from '../ui/notice';
 import { Text } from '../ui/text';
 import { EditRatingButton } from './own-ratings';
 import { RatingCard } from './rating-card';
@@ -87,11 +87,7 @@ export function PlaceRatings({ placeId }: { placeId: string }): ReactNode {
         disabled={obstacle !== null}
         onPress={() => openAsScout('Rate', placeId)}
       />
-      {obstacle && (
-        <Notice kind="warning" icon="offline">
-          {obstacle}
-        </Notice>
-      )}
+      <Obstacle message={obstacle} />
       {(ratings.data || !obstacle) && (
         <LoadedPages query={ratings} empty={null}>
           {card}

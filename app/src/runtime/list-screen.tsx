@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Screen } from '../ui/screen';
 import { ShowMore } from '../ui/show-more';
-import { Loaded } from './loaded';
+import { Loaded, LoadedPages, type PagedProps } from './loaded';
 import { useRefreshControl } from './use-refresh-control';
 
 interface Props<Item> {
@@ -35,6 +35,15 @@ export function ListScreen<Item>({
           )
         }
       </Loaded>
+    </Screen>
+  );
+}
+
+/** The same, for a list that comes in pages. */
+export function PagedScreen<Item>(props: PagedProps<Item>): ReactNode {
+  return (
+    <Screen refreshControl={useRefreshControl()}>
+      <LoadedPages {...props} />
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function LoadedFresh<Data>({ query, children }: Props<Data>): ReactNode {
   return <Loaded query={{ ...query, data: held }}>{children}</Loaded>;
 }
 
-interface PagedProps<Item> {
+export interface PagedProps<Item> {
   query: Pages<{ items: Item[] }>;
   empty: ReactNode;
   children: (item: Item) => ReactNode;

@@ -41,6 +41,15 @@ export function Failure({ message }: { message: string | null | undefined }): Re
   return message ? <Notice kind="error">{message}</Notice> : null;
 }
 
+/** Why something cannot be done offline, if that is so. */
+export function Obstacle({ message }: { message: string | null | undefined }): ReactNode {
+  return message ? (
+    <Notice kind="warning" icon="offline">
+      {message}
+    </Notice>
+  ) : null;
+}
+
 export function Tag({ kind = 'info', children }: Pick<Props, 'kind' | 'children'>): ReactNode {
   const styles = useStyles();
   return (

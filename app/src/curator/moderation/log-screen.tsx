@@ -3,15 +3,13 @@ import { formatMoment } from '@pizza/core/county/time';
 import { dotted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
 import { useNow } from '../../runtime/clock';
-import { LoadedPages } from '../../runtime/loaded';
+import { PagedScreen } from '../../runtime/list-screen';
 import { useRuntime } from '../../runtime/runtime';
 import { usePages } from '../../runtime/use-read';
-import { useRefreshControl } from '../../runtime/use-refresh-control';
 import { useWrite } from '../../runtime/use-write';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
-import { Screen } from '../../ui/screen';
 
 const GONE = 'a deleted member';
 
@@ -54,30 +52,28 @@ export function ModerationLogScreen(): ReactNode {
   const by = (who: string | null, when: string): string =>
     `${who ?? GONE}, ${formatMoment(Date.parse(when), now)}`;
   return (
-    <Screen refreshControl={useRefreshControl()}>
-      <LoadedPages
-        query={log}
-        empty={
-          <EmptyState
-            icon="log"
-            title="Nothing yet"
-            advice="Each hiding, dismissal and suspension is recorded here."
-          />
-        }
-      >
-        {(entry) => (
-          <ListRow
-            key={entry.id}
-            title={describeAction(entry)}
-            detail={dotted(
-              entry.comment && `“${entry.comment}”`,
-              `By ${by(entry.curator, entry.createdAt)}`,
-              entry.undoneAt && `Undone by ${by(entry.undoneBy, entry.undoneAt)}`,
-            )}
-            end={!entry.undoneAt && entry.member !== null && <UndoButton logId={entry.id} />}
-          />
-        )}
-      </LoadedPages>
-    </Screen>
+    <PagedScreen
+      query={log}
+      empty={
+        <EmptyState
+          icon="log"
+          title="Nothing yet"
+          advice="Each hiding, dismissal and suspension is recorded here."
+        />
+      }
+    >
+      {(entry) => (
+        <ListRow
+          key={entry.id}
+          title={describeAction(entry)}
+          detail={dotted(
+            entry.comment && `“${entry.comment}”`,
+            `By ${by(entry.curator, entry.createdAt)}`,
+            entry.undoneAt && `Undone by ${by(entry.undoneBy, entry.undoneAt)}`,
+          )}
+          end={!entry.undoneAt && entry.member !== null && <UndoButton logId={entry.id} />}
+        />
+      )}
+    </PagedScreen>
   );
 }

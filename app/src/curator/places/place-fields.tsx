@@ -1,9 +1,9 @@
 import { KNOWN_CHAINS, type Chain } from '@pizza/core/places/chains';
-import { PLACE_TYPE_LABELS, PLACE_TYPES } from '@pizza/core/places/place';
 import { matchesSearch } from '@pizza/core/search';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AS_DECIMAL, AS_LINK, FormChoice, FormText } from '../../forms/fields';
+import { AS_DECIMAL, AS_LINK, AS_PLACE_TYPE } from '../../forms/field-kinds';
+import { FormChoice, FormText } from '../../forms/fields';
 import { AS_IF_TYPED } from '../../forms/use-saved-form';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { Columns, Section, Stack } from '../../ui/layout';
@@ -63,13 +63,7 @@ export function PlaceFields({ form }: { form: PlaceForm }): ReactNode {
           autoCapitalize="words"
         />
         <ChainSuggestions form={form} />
-        <FormChoice
-          form={form}
-          name="type"
-          label="Type"
-          options={PLACE_TYPES}
-          nameOf={(type) => PLACE_TYPE_LABELS[type]}
-        />
+        <FormChoice {...AS_PLACE_TYPE} form={form} name="type" />
         <FormText {...AS_LINK} form={form} name="orderUrl" label="Order link" />
         <FormText
           {...AS_LINK}

@@ -1,14 +1,10 @@
 import type { CuratedPrice, Workspace } from '@pizza/core/api/curation';
 import { countyDay } from '@pizza/core/county/time';
 import type { Place } from '@pizza/core/places/place';
-import {
-  CATEGORIES,
-  CATEGORY_LABELS,
-  SOURCE_LABELS,
-  SOURCE_TYPES,
-} from '@pizza/core/prices/price-entry';
+import { SOURCE_LABELS, SOURCE_TYPES } from '@pizza/core/prices/price-entry';
 import { useState, type ReactNode } from 'react';
-import { AS_DOLLARS, FormChoice, FormDate, FormText, FormToggle } from '../../forms/fields';
+import { AS_CATEGORY, AS_DOLLARS } from '../../forms/field-kinds';
+import { FormChoice, FormDate, FormText, FormToggle } from '../../forms/fields';
 import { FormScreen } from '../../forms/form-screen';
 import { AS_IF_TYPED, useSavedForm } from '../../forms/use-saved-form';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
@@ -98,13 +94,7 @@ function PriceEditor({
           onChange={dateToday}
         />
       </Columns>
-      <FormChoice
-        form={form}
-        name="category"
-        label="Category"
-        options={CATEGORIES}
-        nameOf={(category) => CATEGORY_LABELS[category]}
-      />
+      <FormChoice {...AS_CATEGORY} form={form} name="category" />
       <SizeFields form={form} workspace={workspace} />
       <DealFields form={form} />
       <FormChoice

@@ -2,7 +2,8 @@ import { sizeNameSchema, type ScopedSizeName, type Workspace } from '@pizza/core
 import { readDecimal } from '@pizza/core/imports/read-values';
 import { dotted } from '@pizza/core/words';
 import type { ReactNode } from 'react';
-import { AS_DECIMAL, FormChoice, FormText } from '../../forms/fields';
+import { AS_DECIMAL } from '../../forms/field-kinds';
+import { FormChoice, FormText } from '../../forms/fields';
 import { Submit } from '../../forms/form-screen';
 import { typed } from '../../forms/typed';
 import { useSavedForm } from '../../forms/use-saved-form';

@@ -6,7 +6,7 @@ import { FRESHNESS_LABELS, freshnessOf } from '@pizza/core/prices/freshness';
 import { dotted } from '@pizza/core/words';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AS_DECIMAL } from '../../forms/fields';
+import { AS_DECIMAL } from '../../forms/field-kinds';
 import { useStack } from '../../navigation/use-stack';
 import { useNow } from '../../runtime/clock';
 import { IconButton } from '../../ui/button';
