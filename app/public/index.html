@@ -33,6 +33,10 @@
       #root {
         display: flex;
       }
+      /* A screen takes the focus only to pass it on. */
+      [role='main'] {
+        outline: none;
+      }
       /* Drawn inside, where a panel's edge cannot clip it, and in two tones, to show on any colour. */
       :focus-visible:not([role='main']) {
         outline: 2px solid light-dark(#2a1f1a, #f6eee4) !important;

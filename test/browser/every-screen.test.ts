@@ -109,6 +109,8 @@ async function faultsOf(page: Page) {
     })),
   );
   if ((await page.locator('#injected').count()) > 0) faults.push('markup came alive');
+  if (/couldn’t open|can’t be shown|Can’t reach/.test(await page.innerText('body')))
+    faults.push('it did not open');
 
   const overflowing = await page.evaluate(() => {
     document.documentElement.style.fontSize = '200%';

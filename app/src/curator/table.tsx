@@ -35,7 +35,7 @@ export function Table<Item>({ columns, items, keyOf, onPress }: Props<Item>): Re
         <ListRow
           key={keyOf(item)}
           title={texts[0]}
-          detail={dotted(...texts.slice(1))}
+          detail={`${texts[1]}\n${dotted(...texts.slice(2))}`.trim()}
           onPress={press}
         />
       );

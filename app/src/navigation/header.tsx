@@ -25,7 +25,7 @@ export function Header({ title, onBack, end }: Props): ReactNode {
       <Row gap="none" wrap={!onBack} style={styles.bar}>
         {onBack && <IconButton label="Back" icon="back" tone="onBand" onPress={onBack} />}
         <Row wrap style={styles.title}>
-          <Heading aria-level={1} tone="onBand">
+          <Heading aria-level={1} tone="onBand" numberOfLines={2}>
             {title}
           </Heading>
           {isSample && <Tag kind="warning">Sample data</Tag>}

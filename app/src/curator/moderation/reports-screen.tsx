@@ -1,6 +1,7 @@
 import type { ReportedRating, Verdict } from '@pizza/core/api/moderation';
+import { groupBy } from '@pizza/core/collections';
 import { REPORT_REASON_LABELS } from '@pizza/core/ratings/rating';
-import { dotted } from '@pizza/core/words';
+import { counted, dotted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
 import { RatingCard } from '../../ratings/rating-card';
 import { ListScreen } from '../../runtime/list-screen';
@@ -15,6 +16,14 @@ import { UndoButton } from './log-screen';
 interface Done {
   logId: number;
   message: string;
+}
+
+/** A line for each different report: "Spam (3 scouts)". */
+function describeReports({ reports }: ReportedRating): string {
+  const alike = groupBy(reports, ({ reason, note }) => dotted(REPORT_REASON_LABELS[reason], note));
+  return Array.from(alike, ([text, { length }]) => `${text} (${counted(length, 'scout')})`).join(
+    '\n',
+  );
 }
 
 function ReportedCard({
@@ -41,11 +50,7 @@ function ReportedCard({
   });
   return (
     <RatingCard rating={rating} title={`${rating.nickname} on ${rating.placeName}`}>
-      <Notice icon="report">
-        {rating.reports
-          .map(({ reason, note }) => dotted(REPORT_REASON_LABELS[reason], note))
-          .join('\n')}
-      </Notice>
+      <Notice icon="report">{describeReports(rating)}</Notice>
       <Row wrap>
         <Button label="Hide" disabled={act.isBusy} onPress={() => act.run('hide')} />
         <Button label="Dismiss" disabled={act.isBusy} onPress={() => act.run('dismiss')} />

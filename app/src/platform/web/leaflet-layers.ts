@@ -68,6 +68,8 @@ export function drawCounty(map: L.Map): void {
       html: element('', town.name),
       className: 'map-town',
       iconSize: [140, 16],
+      // Below the town's center, which is where its pins cluster.
+      iconAnchor: [70, -18],
     });
     return L.marker(town, {
       pane,
