@@ -13,7 +13,7 @@ import { Figure, ShareBar } from '../ui/figure';
 import { Columns, Panel, RuledPanel, Section } from '../ui/layout';
 import { Screen } from '../ui/screen';
 import { Heading } from '../ui/text';
-import { scaled } from '../ui/theme';
+import { textRoom } from '../ui/theme';
 
 function CountyFreshness({
   counts,
@@ -30,7 +30,7 @@ function CountyFreshness({
     <>
       <Heading>{`${counted(total, 'price')} in the county`}</Heading>
       <ShareBar parts={parts} />
-      <Columns least={scaled(70)}>
+      <Columns least={textRoom(70)}>
         {parts.map(({ label, tone, share }) => (
           <Figure key={label} label={label} tone={tone} value={`${Math.round(share * 100)}%`} />
         ))}

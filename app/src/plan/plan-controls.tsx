@@ -12,7 +12,7 @@ import { ToggleRow } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
 import { Stepper } from '../ui/stepper';
 import { Text } from '../ui/text';
-import { scaled } from '../ui/theme';
+import { textRoom } from '../ui/theme';
 
 const USUAL_PARTIES = [2, 4, 6, 12, 30];
 
@@ -83,7 +83,7 @@ export function PlanControls({ request, memberships, hasOrigin, onChange }: Prop
           />
         ))}
       </ChipGroup>
-      <Columns least={scaled(140)} gap="sm">
+      <Columns least={textRoom(140)} gap="sm">
         <Stepper
           label="Adults"
           value={request.adults}

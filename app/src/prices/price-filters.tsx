@@ -8,7 +8,7 @@ import { TypeFilter } from '../places/type-filter';
 import { Chip } from '../ui/chip';
 import { MenuChip } from '../ui/choice';
 import { Row } from '../ui/layout';
-import { scaled, space, themed } from '../ui/theme';
+import { space, textRoom, themed } from '../ui/theme';
 import { KindMenu } from './kind-menu';
 
 export type Filters = Pick<PriceQuery, 'category' | 'kind' | 'sort'>;
@@ -72,6 +72,6 @@ export const PriceFilters = memo(function PriceFilters({ filters, onChange }: Pr
 const useStyles = themed((colors) => ({
   filters: { borderBottomWidth: 1, borderColor: colors.line },
   top: { paddingHorizontal: space.lg, paddingTop: space.sm, rowGap: 0 },
-  types: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(210) },
+  types: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(210) },
   chips: { paddingHorizontal: space.lg, paddingVertical: 2, gap: space.sm - 2 },
 }));

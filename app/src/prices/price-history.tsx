@@ -9,7 +9,7 @@ import { Columns, Panel } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
 import { ShowMore } from '../ui/show-more';
 import { Text } from '../ui/text';
-import { scaled, type Tone } from '../ui/theme';
+import { textRoom, type Tone } from '../ui/theme';
 import { HistoryChart } from './history-chart';
 
 const formatChange = (cents: number): string => `${cents > 0 ? '+' : ''}${formatCents(cents)}`;
@@ -29,7 +29,7 @@ export function PriceHistory({ history }: { history: Observation[] }): ReactNode
   return (
     <>
       <Panel gap="lg">
-        <Columns least={scaled(130)}>
+        <Columns least={textRoom(130)}>
           <Figure
             value={formatCents(low.priceCents)}
             label={`Recent low (${RECENT_DAYS} days), ${formatDay(low.day)}`}

@@ -23,7 +23,7 @@ import { IconButton } from '../ui/button';
 import { Field } from '../ui/field';
 import { Columns, Row } from '../ui/layout';
 import { Heading } from '../ui/text';
-import { scaled } from '../ui/theme';
+import { textRoom } from '../ui/theme';
 
 const schema = ratingFieldsSchema.extend({
   amountPaidCents: typed(readDollars, ratingFieldsSchema.shape.amountPaidCents),
@@ -99,7 +99,7 @@ export function RatingForm({ placeName, rating, send, onDone, children }: Props)
         options={FULFILLMENT_METHODS}
         nameOf={(method) => FULFILLMENT_LABELS[method]}
       />
-      <Columns least={scaled(160)}>
+      <Columns least={textRoom(160)}>
         <FormText
           {...AS_DOLLARS}
           form={form}

@@ -85,7 +85,7 @@ export function SearchField({ label, ...props }: SearchProps): ReactNode {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={styles.searchInput}
+        style={[styles.searchInput, props.value !== '' && styles.besideClear]}
         {...props}
       />
       <View style={styles.lens}>
@@ -121,7 +121,8 @@ const useStyles = themed((colors) => ({
   tall: { minHeight: 104, textAlignVertical: 'top' },
   invalid: { borderColor: colors.tomato, borderWidth: 2 },
   search: { justifyContent: 'center' },
-  searchInput: { paddingLeft: 38, paddingRight: TOUCH },
+  searchInput: { paddingLeft: 38 },
+  besideClear: { paddingRight: TOUCH },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

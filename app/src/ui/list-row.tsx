@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
-import { scaled, space, themed, type Tone } from './theme';
+import { space, textRoom, themed, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Partial<TouchableProps> {
@@ -85,7 +85,7 @@ const useStyles = themed((colors) => ({
     paddingVertical: space.sm,
     backgroundColor: colors.surface,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(90) },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(90) },
   track: { width: 48, padding: 3, borderRadius: 15, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.basil, alignItems: 'flex-end' },
   knob: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.surface },

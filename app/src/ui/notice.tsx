@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { RADIUS, space, themed } from './theme';
+import { RADIUS, space, textRoom, themed } from './theme';
 
 const LOOKS = {
   info: { icon: 'info', tone: 'muted' },
@@ -24,9 +24,9 @@ export function Notice({ kind = 'info', icon, isBanner, action, children }: Prop
   const styles = useStyles();
   const look = LOOKS[kind];
   return (
-    <Row style={[styles.notice, styles[kind], isBanner && styles.banner]}>
+    <Row wrap style={[styles.notice, styles[kind], isBanner && styles.banner]}>
       <Icon name={icon ?? look.icon} size={16} tone={look.tone} />
-      <Stack fill style={styles.words}>
+      <Stack style={styles.words}>
         <Text variant="small" role={kind === 'error' ? 'alert' : 'status'} aria-live="polite">
           {children}
         </Text>
@@ -60,9 +60,14 @@ export function Tag({ kind = 'info', children }: Pick<Props, 'kind' | 'children'
 }
 
 const useStyles = themed((colors) => ({
-  notice: { paddingHorizontal: space.md, borderRadius: RADIUS },
+  notice: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: space.md,
+    borderRadius: RADIUS,
+  },
   banner: { paddingHorizontal: space.lg, borderRadius: 0 },
-  words: { paddingVertical: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110), paddingVertical: space.sm },
   tag: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

@@ -1,7 +1,13 @@
 import { memoize } from '@pizza/core/memoize';
 import type { PlaceType } from '@pizza/core/places/place';
 import { createContext, use } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 
 const light = {
   band: '#BE2F19',
@@ -61,11 +67,16 @@ export const RADIUS = 10;
 export const TOUCH = 44;
 export const DISPLAY_FONT = 'BarlowSemiCondensed';
 
-/** Phones scale points by the user's text size. Browsers scale only rem, which the types omit. */
+/** Phones scale type by the user's text size. Browsers scale only rem, which the types omit. */
 export function scaled(points: number, maxGrowth?: number): number {
   if (Platform.OS !== 'web') return points;
   const rem = `${points / 16}rem`;
   return (maxGrowth ? `min(${rem}, ${points * maxGrowth}px)` : rem) as unknown as number;
+}
+
+/** A width that holds text, and so must grow with the user's text size. */
+export function textRoom(points: number): number {
+  return Platform.OS === 'web' ? scaled(points) : points * PixelRatio.getFontScale();
 }
 
 const sized = (size: number, leading: number): TextStyle => ({

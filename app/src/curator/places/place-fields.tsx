@@ -7,7 +7,7 @@ import { FormChoice, FormText } from '../../forms/fields';
 import { AS_IF_TYPED } from '../../forms/use-saved-form';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { Columns, Section, Stack } from '../../ui/layout';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 import type { PlaceForm } from './place-form-schema';
 import { PositionFields } from './position-fields';
 
@@ -77,7 +77,7 @@ export function PlaceFields({ form }: { form: PlaceForm }): ReactNode {
       <Stack gap="xl">
         <PositionFields form={form} />
         <Section title="Tax and delivery">
-          <Columns least={scaled(140)}>
+          <Columns least={textRoom(140)}>
             <FormText
               {...AS_DECIMAL}
               form={form}

@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { Columns, Section } from '../../ui/layout';
 import { Failure, Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 import type { PlaceForm } from './place-form-schema';
 
 const BY_HAND = 'Drop the pin on the map, or type the coordinates.';
@@ -68,7 +68,7 @@ export function PositionFields({ form }: { form: PlaceForm }): ReactNode {
       <Text variant="caption" tone="muted">
         Tap the map to drop the pin.
       </Text>
-      <Columns least={scaled(140)}>
+      <Columns least={textRoom(140)}>
         <FormText {...AS_COORDINATE} form={form} name="lat" label="Latitude" />
         <FormText {...AS_COORDINATE} form={form} name="lng" label="Longitude" />
       </Columns>

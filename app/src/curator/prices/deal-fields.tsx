@@ -7,7 +7,7 @@ import { AS_IF_TYPED } from '../../forms/use-saved-form';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { Columns } from '../../ui/layout';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 import { Disclosure } from './disclosure';
 import { priceFormSchema, type PriceForm } from './price-form-schema';
 
@@ -22,7 +22,7 @@ export function DealFields({ form }: { form: PriceForm }): ReactNode {
       summary={describeDeal(deal) || 'None: this is a regular price'}
       mustShow={Boolean(form.formState.errors.deal)}
     >
-      <Columns least={scaled(140)}>
+      <Columns least={textRoom(140)}>
         <FormText
           form={form}
           name="deal.minQuantity"
@@ -38,7 +38,7 @@ export function DealFields({ form }: { form: PriceForm }): ReactNode {
           inputMode="numeric"
         />
       </Columns>
-      <Columns least={scaled(140)}>
+      <Columns least={textRoom(140)}>
         <FormText
           form={form}
           name="deal.code"

@@ -14,7 +14,7 @@ import { LoadedFresh } from '../../runtime/loaded';
 import { useRead } from '../../runtime/use-read';
 import { Columns } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 import { BranchPicker } from '../branch-picker';
 import { DealFields } from './deal-fields';
 import { priceAsTyped, priceFormSchema, refreshedAtFor } from './price-form-schema';
@@ -78,7 +78,7 @@ function PriceEditor({
     <FormScreen form={form} action="Save price" onCatchUp={() => setSeen(latest)}>
       <Heading>{place.name}</Heading>
       <FormText form={form} name="itemName" label="Item" autoCapitalize="words" />
-      <Columns least={scaled(140)}>
+      <Columns least={textRoom(140)}>
         <FormText
           form={form}
           name="sizeLabel"

@@ -11,7 +11,7 @@ import { FormChoice, FormText } from '../../forms/fields';
 import { useStack } from '../../navigation/use-stack';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/layout';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 import { Disclosure } from './disclosure';
 import { priceFormSchema, type PriceForm } from './price-form-schema';
 
@@ -41,7 +41,7 @@ export function SizeFields({
       summary="Correct the size, or give a slice’s share"
       mustShow={Boolean(areaSqIn ?? weightOz ?? slicesPerPizza)}
     >
-      <Columns least={scaled(140)}>
+      <Columns least={textRoom(140)}>
         <FormText
           {...AS_DECIMAL}
           form={form}

@@ -18,7 +18,7 @@ import { Failure } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ShowMore } from '../../ui/show-more';
 import { Text } from '../../ui/text';
-import { scaled } from '../../ui/theme';
+import { textRoom } from '../../ui/theme';
 
 const schema = sizeNameSchema.extend({
   diameterIn: typed(readDecimal, sizeNameSchema.shape.diameterIn),
@@ -60,7 +60,7 @@ function SizeNames({ place, sizeNames }: Workspace): ReactNode {
       </ShowMore>
       <Failure message={forget.failure} />
       <Panel>
-        <Columns least={scaled(130)}>
+        <Columns least={textRoom(130)}>
           <FormText form={form} name="name" label="Size name" autoCapitalize="words" />
           <FormText {...AS_DECIMAL} form={form} name="diameterIn" label="Inches across" />
         </Columns>

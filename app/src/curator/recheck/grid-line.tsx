@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/button';
 import { FieldError, Input } from '../../ui/field';
 import { PanelItem, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { scaled, space } from '../../ui/theme';
+import { space, textRoom } from '../../ui/theme';
 import { typedCents, unedited, type Edit } from './use-menu-edits';
 
 interface Props {
@@ -89,7 +89,7 @@ export const GridLine = memo(Line);
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space.xs, paddingRight: space.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(120), paddingRight: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(120), paddingRight: space.sm },
   retired: { textDecorationLine: 'line-through' },
-  price: { width: scaled(80), textAlign: 'right', fontVariant: ['tabular-nums'] },
+  price: { width: textRoom(80), textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
