@@ -1,10 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
+import * as Location from 'expo-location';
+import { AccessibilityInfo, Platform } from 'react-native';
+import MapView from 'react-native-maps';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { NativeDatePicker } from '../../app/src/platform/native/native-date-picker';
+import { nativeLocator } from '../../app/src/platform/native/native-locator';
 import { NativeMap } from '../../app/src/platform/native/native-map';
 import { serverOrigin } from '../../app/src/platform/native/server-origin';
+import { Failure } from '../../app/src/ui/notice';
 import { aPlace } from '../support/catalogs';
 
 // These libraries are native code, so this checks only our side of them.
@@ -25,6 +29,27 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getLastKnownPositionAsync: async () => ({ coords: { latitude: 38.9, longitude: -77.3 } }),
+}));
+
+test.each([
+  [true, 0, { lat: 38.9, lng: -77.3 }],
+  [false, 1, null],
+])('with the location’s permission %s, it is asked for %i times', async (granted, asks, fix) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
+  Location.requestForegroundPermissionsAsync.mockClear();
+  expect(await nativeLocator.locate()).toEqual(fix);
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(asks);
+});
+
+test('a failure is spoken by the screen reader', () => {
+  render(<Failure message="Not allowed" />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Not allowed');
+});
+
 test('the map clusters neighbors, zooms in on a cluster, and opens a lone pin', () => {
   const lone = aPlace({ name: 'Lone Market', type: 'grocery', lat: 38.7 });
   const onPressPin = jest.fn();
@@ -44,6 +69,15 @@ test('the map clusters neighbors, zooms in on a cluster, and opens a lone pin', 
 
   fireEvent.press(screen.getByLabelText('Lone Market, Grocery'));
   expect(onPressPin).toHaveBeenCalledWith(lone.id);
+
+  const acrossTheDateLine = {
+    latitude: 30,
+    longitude: -130,
+    latitudeDelta: 120,
+    longitudeDelta: -220,
+  };
+  fireEvent(screen.UNSAFE_getByType(MapView), 'regionChangeComplete', acrossTheDateLine);
+  expect(screen.queryAllByLabelText('Lone Market, Grocery')).toHaveLength(1);
 });
 
 test('the date picker gives back the day that was picked', () => {

@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
 import { RADIUS, space, themed, TOUCH, TYPE, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -34,6 +35,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   return message ? (
     <Text variant="small" tone="tomato" role="alert" aria-live="polite">
       {message}

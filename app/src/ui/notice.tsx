@@ -3,6 +3,7 @@ import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 import { RADIUS, space, textRoom, themed } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const LOOKS = {
   info: { icon: 'info', tone: 'muted' },
@@ -38,6 +39,7 @@ export function Notice({ kind = 'info', icon, isBanner, action, children }: Prop
 
 /** What went wrong, if anything did. */
 export function Failure({ message }: { message: string | null | undefined }): ReactNode {
+  useAnnouncement(message);
   return message ? <Notice kind="error">{message}</Notice> : null;
 }
 

@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { RADIUS, space, themed } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const SHOWN_MS = 4_000;
 const ABOVE_TAB_BAR = 100;
@@ -18,10 +19,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [message, setMessage] = useState('');
+  useAnnouncement(message);
 
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => setMessage(''), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);

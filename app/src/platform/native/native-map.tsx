@@ -62,9 +62,11 @@ export function NativeMap({
     [lat, lng, span, isReady],
   );
 
-  // A margin of half a screen on each side keeps markers from popping in during a drag.
-  const { latitude: y, longitude: x, latitudeDelta: tall, longitudeDelta: wide } = region;
+  const { latitude: y, longitude: x, latitudeDelta: tall, longitudeDelta } = region;
+  // Android gives a negative width once the date line is in view.
+  const wide = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
   const spanAtZoomZero = (360 * width) / TILE_SIZE;
+  // A margin of half a screen on each side keeps markers from popping in during a drag.
   const markers = markersIn(
     [x - wide, y - tall, x + wide, y + tall],
     Math.round(Math.log2(spanAtZoomZero / wide)),

@@ -1,16 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { File, Paths } from 'expo-file-system';
-import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform as Device, Share } from 'react-native';
 import { commonParts, filePicker } from '../common-parts';
-import type { Locator, Platform, TokenStore } from '../platform';
+import type { Platform, TokenStore } from '../platform';
 import { NativeDatePicker } from './native-date-picker';
+import { nativeLocator } from './native-locator';
 import { NativeMap } from './native-map';
 
 const TOKEN_KEY = 'session';
-const RECENT_FIX_MS = 5 * 60_000;
 
 // A token that stays out of backups cannot turn up signed in on another phone.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -23,17 +22,6 @@ const tokenStore: TokenStore = {
       : SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN),
 };
 
-const locator: Locator = {
-  isAllowed: async () => (await Location.getForegroundPermissionsAsync()).granted,
-  async locate() {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
-    const { coords } =
-      (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
-    return { lat: coords.latitude, lng: coords.longitude };
-  },
-};
-
 export function nativePlatform(origin: string): Platform {
   // By default NetInfo pings Google. Whether our own server answers is all that matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -41,7 +29,7 @@ export function nativePlatform(origin: string): Platform {
     ...commonParts,
     origin,
     tokenStore,
-    locator,
+    locator: nativeLocator,
     Map: NativeMap,
     DatePicker: NativeDatePicker,
     onConnectionChange: (listener) => NetInfo.addEventListener(listener),
