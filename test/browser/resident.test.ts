@@ -11,12 +11,20 @@ test('a phone shows at least five prices, and the list keeps its place on Back',
   const place = await server.addPlace();
   for (let number = 1; number <= 150; number++)
     await server.addPrice(place, { itemName: `Pizza ${number}`, priceCents: 500 + number });
-  const { page, sees } = await openInBrowser(server);
+  const { page, sees, fill, texts } = await openInBrowser(server);
   const row = (number) =>
     page.getByTestId('price-row').filter({ hasText: `Pizza ${number} `, visible: true });
 
   const fifth = await row(5).boundingBox();
   expect(fifth.y + fifth.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+
+  // The rows below the view follow a search too.
+  await fill('Search pizzas or places', '7');
+  await eventually(async () => {
+    const numbers = (await texts('price-row')).map((text) => Number(/\d+/.exec(text)));
+    expect(numbers.slice(0, 12)).toEqual([7, 17, 27, 37, 47, 57, 67, 70, 71, 72, 73, 74]);
+  });
+  await fill('Search pizzas or places', '');
 
   await eventually(async () => {
     await page

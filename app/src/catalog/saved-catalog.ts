@@ -37,13 +37,15 @@ export async function keepCatalog(queries: QueryClient, storage: Storage): Promi
   if (saved && check?.version === saved.version)
     queries.setQueryData(CATALOG_KEY, saved, { updatedAt: check.updatedAt });
 
+  async function keep(): Promise<void> {
+    const fetched = held();
+    if (fetched !== saved && !(await save(queries, storage, SHELF))) return;
+    saved = fetched;
+    await writeJson(storage, CHECK_KEY, { version: saved?.version, updatedAt: Date.now() });
+  }
   return onFetched(
     queries,
     () => CATALOG_KEY,
-    () => {
-      if (held() !== saved) void save(queries, storage, SHELF);
-      saved = held();
-      void writeJson(storage, CHECK_KEY, { version: saved?.version, updatedAt: Date.now() });
-    },
+    () => void keep(),
   );
 }

@@ -100,7 +100,8 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
   }, [mustReturn]);
 
   // A key redraws only the rows in view. Those below catch up once it has been painted.
-  const rowsInView = Math.ceil((useWindowDimensions().height - HEIGHT_BESIDE_ROWS) / ROW_HEIGHT);
+  const { height } = useWindowDimensions();
+  const rowsInView = Math.max(1, Math.ceil((height - HEIGHT_BESIDE_ROWS) / ROW_HEIGHT));
   const lagging = useDeferredValue(listing);
   function foldAt(at: number): ReactElement {
     const mayLag = !isScrolled && at >= rowsInView && at < lagging.length;

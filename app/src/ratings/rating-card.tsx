@@ -12,7 +12,7 @@ import { Text } from '../ui/text';
 
 function MaskedWords({ text }: { text: string }): ReactNode {
   const filter = useModule('word-filter', () => import('@pizza/core/ratings/word-filter'));
-  return filter.data?.maskFlaggedWords(text);
+  return filter.data?.maskFlaggedWords(text) ?? (filter.isError && 'Connect to read this comment.');
 }
 
 interface Props {

@@ -44,7 +44,7 @@ function firstPageOf(data: unknown): unknown {
 }
 
 /** Saves a shelf's newest queries. One whose refresh failed still has its data, and is kept. */
-export function save(client: QueryClient, storage: Storage, shelf: Shelf): Promise<void> {
+export function save(client: QueryClient, storage: Storage, shelf: Shelf): Promise<boolean> {
   const queries = client
     .getQueryCache()
     .findAll({ queryKey: shelf.queryKey, predicate: ({ state }) => state.data !== undefined })

@@ -11,8 +11,13 @@ export async function readJson<Saved>(storage: Storage, key: string): Promise<Sa
   }
 }
 
-export async function writeJson(storage: Storage, key: string, value: unknown): Promise<void> {
-  await storage.setItem(key, JSON.stringify(value)).catch((error: unknown) => {
+/** Says whether the value was saved. */
+export async function writeJson(storage: Storage, key: string, value: unknown): Promise<boolean> {
+  try {
+    await storage.setItem(key, JSON.stringify(value));
+    return true;
+  } catch (error) {
     console.warn(`Could not save ${key} on this device`, error);
-  });
+    return false;
+  }
 }
