@@ -40,7 +40,13 @@ export const moderationEndpoints = {
     summary: 'Hide a rating, or dismiss its open reports',
     access: 'curator',
     params: uuidParams,
-    body: z.object({ verdict }),
+    body: z.object({
+      verdict,
+      onlyIfReported: z
+        .boolean()
+        .optional()
+        .describe('Refuse with 409 if another curator has closed the reports meanwhile.'),
+    }),
     reply: logged,
   },
   'PUT /curator/members/:id/suspension': {

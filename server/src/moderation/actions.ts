@@ -1,5 +1,6 @@
 import { ApiError } from '@pizza/core/api/api-error';
-import type { LogEntry, Verdict } from '@pizza/core/api/moderation';
+import type { InputOf } from '@pizza/core/api/contract';
+import type { LogEntry } from '@pizza/core/api/moderation';
 import type { Insertable } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -55,14 +56,12 @@ export async function judgeRating(
   trx: Db,
   curatorId: string,
   ratingId: string,
-  verdict: Verdict,
+  { verdict, onlyIfReported }: InputOf<'PUT /curator/ratings/:id/verdict'>['body'],
 ): Promise<Logged> {
   await lockAuthor(trx, ratingId);
   const { authorId, placeId, status } = await lockRating(trx, ratingId);
-  if (
-    status === 'hidden' ||
-    (verdict === 'dismiss' && (await countOpenReports(trx, ratingId)) === 0)
-  ) {
+  const needsReports = verdict === 'dismiss' || onlyIfReported;
+  if (status === 'hidden' || (needsReports && (await countOpenReports(trx, ratingId)) === 0)) {
     return alreadyDone(trx, verdict, { ratingId });
   }
 

@@ -21,7 +21,7 @@ export function moderationRoutes(route: Route, services: Services): void {
   route('GET /curator/reports', () => reportsQueue(db));
 
   route('PUT /curator/ratings/:id/verdict', ({ viewer, params, body }) =>
-    db.transaction().execute((trx) => judgeRating(trx, viewer.id, params.id, body.verdict)),
+    db.transaction().execute((trx) => judgeRating(trx, viewer.id, params.id, body)),
   );
 
   route('PUT /curator/members/:id/suspension', ({ viewer, params }) =>

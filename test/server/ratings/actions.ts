@@ -27,8 +27,12 @@ export const unblock = ({ api }: Actor, { id }: Subject) =>
 export const report = ({ api }: Actor, { id }: Subject, note = '') =>
   api('PUT /ratings/:id/report', { params: { id }, body: { reason: 'spam', note } });
 
-export const judge = ({ api }: Actor, { id }: Subject, verdict: Verdict) =>
-  api('PUT /curator/ratings/:id/verdict', { params: { id }, body: { verdict } });
+export const judge = (
+  { api }: Actor,
+  { id }: Subject,
+  verdict: Verdict,
+  onlyIfReported?: boolean,
+) => api('PUT /curator/ratings/:id/verdict', { params: { id }, body: { verdict, onlyIfReported } });
 
 export const suspend = ({ api }: Actor, { id }: Subject) =>
   api('PUT /curator/members/:id/suspension', { params: { id } });

@@ -66,11 +66,23 @@ test('undo restores a rating with its reports, is logged, and never undoes a lat
 test('a repeated verdict is logged once, and a late dismissal is refused', async () => {
   const { curator, colleague, rating, log } = await reportedRating();
 
-  const replies = await atOnce(5, () => judge(curator, rating, 'hide'));
+  const replies = await atOnce(5, () => judge(curator, rating, 'hide', true));
 
   await expect(judge(colleague, rating, 'dismiss')).rejects.toThrow('Another curator');
   expect(replies).toEqual(Array(5).fill(replies[0]));
   expect(await log()).toMatchObject([{ id: replies[0].logId }]);
+});
+
+test('a hide that answers dismissed reports is refused, though a deliberate one is not', async () => {
+  const { server, curator, colleague, place, rating } = await reportedRating();
+  await judge(colleague, rating, 'dismiss');
+
+  await expect(judge(curator, rating, 'hide', true)).rejects.toThrow('Another curator');
+  expect((await ratingsSeenBy(server, place)).items).toHaveLength(1);
+
+  const hiding = await judge(curator, rating, 'hide');
+  expect((await ratingsSeenBy(server, place)).items).toEqual([]);
+  expect(await judge(curator, rating, 'hide', true)).toEqual(hiding);
 });
 
 test("an author's deletions never deadlock with a curator's actions", async () => {
