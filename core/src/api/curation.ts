@@ -122,7 +122,12 @@ export const curationEndpoints = {
     summary: 'Say what a size name means at a place or its chain. A null diameter forgets it',
     access: 'curator',
     params: placeParams,
-    body: sizeNameSchema.extend({ diameterIn: sizeNameSchema.shape.diameterIn.nullable() }),
+    body: sizeNameSchema.extend({
+      diameterIn: sizeNameSchema.shape.diameterIn.nullable(),
+      seenDiameterIn: sizeNameSchema.shape.diameterIn
+        .optional()
+        .describe('The meaning to replace. If the name has another by now, the write gets 409.'),
+    }),
   },
   'PUT /curator/tax-rates': {
     summary: "Change the county's tax rates from those seen",

@@ -4,11 +4,16 @@ import type { Db } from '../db/database';
 import { conflict, editedMeanwhile, invalid } from '../http/refusals';
 import { curatedPlace } from './places';
 
-/** A name must be forgotten before it can mean something else, so that none is replaced unseen. */
+/** A name's meaning is replaced only by a curator who has seen it. */
 export async function setSizeName(
   db: Db,
   id: string,
-  { name, diameterIn, scope }: InputOf<'PUT /curator/places/:id/size-names'>['body'],
+  {
+    name,
+    diameterIn,
+    seenDiameterIn,
+    scope,
+  }: InputOf<'PUT /curator/places/:id/size-names'>['body'],
 ): Promise<void> {
   const place = await curatedPlace(db, id);
   if (scope === 'chain' && !place.chainName) {
@@ -23,6 +28,14 @@ export async function setSizeName(
     await db.deleteFrom('sizeNames').where(isThisName).execute();
     return;
   }
+  if (seenDiameterIn) {
+    await db
+      .updateTable('sizeNames')
+      .set({ diameterIn })
+      .where(isThisName)
+      .where('diameterIn', '=', seenDiameterIn)
+      .execute();
+  }
   await db
     .insertInto('sizeNames')
     .values({ placeId, chainName, name, diameterIn })
@@ -35,7 +48,7 @@ export async function setSizeName(
     .executeTakeFirstOrThrow(() => editedMeanwhile('size name'));
   if (stored.diameterIn !== diameterIn) {
     throw conflict(
-      `“${stored.name}” already means ${stored.diameterIn} inches. Forget it first to change it.`,
+      `“${stored.name}” already means ${stored.diameterIn} inches. Save again to replace that.`,
       'name',
     );
   }

@@ -105,10 +105,15 @@ test("a place's size name outranks its chain's, and neither is replaced unseen",
     await server.addPrice(place, { sizeLabel: 'Large' }),
     await server.addPrice(await addBranch(), { sizeLabel: 'Large' }),
   ];
-  const define = (scope: 'place' | 'chain', diameterIn: number | null, name = 'Large') =>
+  const define = (
+    scope: 'place' | 'chain',
+    diameterIn: number | null,
+    name = 'Large',
+    seenDiameterIn?: number,
+  ) =>
     curator.api('PUT /curator/places/:id/size-names', {
       params: { id: place.id },
-      body: { name, scope, diameterIn },
+      body: { name, scope, diameterIn, seenDiameterIn },
     });
   async function areas() {
     const { prices } = openCatalog(await server.api('GET /catalog'), countyDay(Date.now()));
@@ -121,6 +126,10 @@ test("a place's size name outranks its chain's, and neither is replaced unseen",
   await define('place', 16);
   await expect(define('chain', 12, 'LARGE')).rejects.toThrow('“Large” already means 14 inches');
   expect(await areas()).toEqual(['201', '154']);
+
+  await atOnce(2, () => define('chain', 12, 'large', 14));
+  await expect(define('chain', 18, 'Large', 14)).rejects.toThrow('already means 12 inches');
+  expect(await areas()).toEqual(['201', '113']);
 
   await atOnce(2, () => define('chain', null));
   expect(await areas()).toEqual(['201', undefined]);

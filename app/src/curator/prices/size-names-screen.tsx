@@ -31,7 +31,13 @@ function SizeNames({ place, sizeNames }: Workspace): ReactNode {
   const form = useSavedForm({
     schema,
     initial: { name: '', diameterIn: '', scope: place.chainName ? 'chain' : 'place' },
-    send: (api, body) => api('PUT /curator/places/:id/size-names', { params, body }),
+    send(api, size) {
+      const listed = sizeNames.find(
+        ({ name, scope }) => scope === size.scope && name.toLowerCase() === size.name.toLowerCase(),
+      );
+      const body = { ...size, seenDiameterIn: listed?.diameterIn };
+      return api('PUT /curator/places/:id/size-names', { params, body });
+    },
     isReused: true,
   });
   const forget = useWrite({
@@ -41,7 +47,7 @@ function SizeNames({ place, sizeNames }: Workspace): ReactNode {
 
   return (
     <Screen width="form">
-      <Text>{`Say what ${place.name} means by names such as “Large”, and its prices can be compared with everyone else’s.`}</Text>
+      <Text>{`Say what ${place.name} means by names such as “Large”, and its prices can be compared with everyone else’s. To change a name’s size, enter it again.`}</Text>
       <ShowMore items={sizeNames} first={20}>
         {(size) => (
           <ListRow
