@@ -2,7 +2,7 @@ import { DIAMETER } from './area';
 import { allMatches, anyOf, anyWord, NUMBER_START, part, TIMES } from './patterns';
 import { USUAL_NAME } from './size-names';
 
-/** Above this, the 7 of "7 Large Greek Pizza" is more likely a menu number. */
+/** Above this, even the 7 of a plain "7 Large" is more likely a menu number. */
 const LARGEST_BARE_COUNT = 4;
 
 const COUNT = part`${NUMBER_START}(?<![a-z/]|\d,|\d"? ?${TIMES} ?)(\d\d?)(?![\d"/]|[.,]\d|[ -]\d/)`;
@@ -22,6 +22,8 @@ const PLURAL = anyWord('pizzas|pies');
 // "3 Cheese Pizzas" may be three pizzas or a three-cheese recipe.
 const RECIPE_NUMBER = /^(?:[3-7] cheese|[2-7] meat)/;
 const OPENING = /^(?:any |\()?$/;
+// The 3 of "3 Large Greek Pizza" may be its number on the menu, but "3 Large 1-Topping" names no dish.
+const NAMES_NO_DISH = new RegExp(part`^(?:any |\(?\d\)? ${SIZE}(?:$| \d[ -]?top))`);
 const PACK = new RegExp(
   anyOf(
     part`${NUMBER_START}(\d{1,3})[ -]?(?:ct|count|pk|pack)\b`,
@@ -47,11 +49,11 @@ const FURTHER_PIZZA = anyWord(
 );
 
 /** How many pizzas the text counts, as in "2 Large". Null if it hints at an unsure number. */
-export function pizzaCount(text: string): number | null {
+export function pizzaCount(text: string, { mayBeNumbered = false } = {}): number | null {
   if (UNCOUNTED_OFFER.test(text) || FURTHER_PIZZA.test(text)) return null;
   const counts = allMatches(PIZZA_COUNT, text);
   if (counts.length === 0) return trailingCount(text);
-  return counts.length === 1 && isSureCount(counts[0]) ? Number(counts[0][1]) : null;
+  return counts.length === 1 && isSureCount(counts[0], mayBeNumbered) ? Number(counts[0][1]) : null;
 }
 
 function trailingCount(text: string): number | null {
@@ -60,11 +62,12 @@ function trailingCount(text: string): number | null {
   return Number(SIZE_TIMES_COUNT.exec(text)?.[1] ?? 1);
 }
 
-function isSureCount(match: RegExpExecArray): boolean {
+function isSureCount(match: RegExpExecArray, mayBeNumbered: boolean): boolean {
   const [written, count, timesSign] = match;
   const fromCount = match.input.slice(match.index);
   if (RECIPE_NUMBER.test(fromCount)) return false;
   if (count === '1' || timesSign || PLURAL.test(fromCount)) return true;
+  if (mayBeNumbered && !NAMES_NO_DISH.test(match.input)) return false;
   const opensText = OPENING.test(match.input.slice(0, match.index));
   return opensText && !written.includes('-') && Number(count) <= LARGEST_BARE_COUNT;
 }

@@ -20,6 +20,8 @@ const SYMBOLS: Record<string, string> = {
 
 // Menus copied from the web carry the mark as an HTML entity, often a mangled one.
 const INCH_MARK = /[″”“]|['’′]{2}|&(?:amp;)?(?:quot|#34);?|ampquot/g;
+// In `"Route 12" Special` the mark closes a quotation, unless a later one is there to do so.
+const QUOTED_NUMBER = /(?<=^|\(|\D )"(?! )([^"]{0,60}\d)"(?!(?:[^"]{0,60}[a-z])?")/g;
 const SYMBOL = new RegExp(`[${Object.keys(SYMBOLS).join('')}]`, 'g');
 const NUMBER_WORD = new RegExp(part`\b${anyOf(...NUMBER_WORDS)}\b(?<!ty[ -][a-z]{3,5})`, 'g');
 const ODD_SPACE = /\s{2,}|[^\S ]/g;
@@ -32,5 +34,6 @@ export function plainText(written: string): string {
     .replace(SYMBOL, (symbol) => SYMBOLS[symbol])
     .replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
     .replace(ODD_SPACE, ' ')
-    .trim();
+    .trim()
+    .replace(QUOTED_NUMBER, "'$1'");
 }

@@ -78,9 +78,16 @@ function unitsBought(offer: Offer, bySlice: boolean): number | null {
   const { name, label, deal, slicesPerPizza } = offer;
   const counted = bySlice
     ? agreedCount(sliceCount(label, slicesPerPizza), sliceCount(name, slicesPerPizza))
-    : agreedCount(pizzaCount(label), pizzaCount(name));
+    : pizzasCounted(offer);
   if (deal.bundleQuantity) return agreedCount(deal.bundleQuantity, counted ?? 1);
   return deal.minQuantity || isPricedEach(wholeText(offer)) ? 1 : counted;
+}
+
+function pizzasCounted({ name, label, category }: Offer): number | null {
+  const onLabel = pizzaCount(label);
+  // Menus number their dishes, and freezers do not.
+  const mayBeNumbered = onLabel === 1 && category !== 'frozen';
+  return agreedCount(onLabel, pizzaCount(name, { mayBeNumbered }));
 }
 
 function isSlice({ category, name, label }: Offer): boolean | null {
