@@ -20,20 +20,30 @@ export interface CatalogCache {
  * version, so a change made through one server holds on another's next request.
  */
 export function catalogCache({ db, pool, now }: Parts): CatalogCache {
-  const currentVersion = coalesce(
-    async () => (await pool.query<{ version: string }>(VERSION)).rows[0].version,
-  );
   const readCatalog = catalogReader();
-  let packed: { version: string; catalog: PackedCatalog } | null = null;
+  let newestVersion = '';
+  let packed: { version: string; catalog: Promise<PackedCatalog> } | null = null;
   let places = { edition: '', replies: new Map<string, Buffer>() };
 
+  const currentVersion = coalesce(async () => {
+    newestVersion = (await pool.query<{ version: string }>(VERSION)).rows[0].version;
+    return newestVersion;
+  });
+
+  // One build at a time, however fast the changes come.
+  const rebuild = coalesce(() => {
+    if (packed?.version !== newestVersion) {
+      packed = { version: newestVersion, catalog: packCatalog(db, readCatalog) };
+      packed.catalog.catch(() => (packed = null));
+    }
+    return packed.catalog;
+  });
+
   return {
-    catalog: coalesce(async () => {
+    async catalog() {
       const version = await currentVersion();
-      if (packed?.version !== version)
-        packed = { version, catalog: await packCatalog(db, readCatalog) };
-      return packed.catalog;
-    }),
+      return packed?.version === version ? packed.catalog : rebuild();
+    },
 
     async place(id) {
       // Deals end at midnight with no write to mark it, so a reply lasts for its hour at most.

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import type { CatalogDocument } from '@pizza/core/catalog/document';
 import type { Db } from '../db/database';
 import { catalogReader } from './read-catalog';
 
@@ -14,14 +13,17 @@ export interface PackedCatalog {
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
+// Each chunk of output waits for a turn of the event loop, which is long on a busy server.
+const IN_ONE_GO = { chunkSize: 2 ** 20 };
+
 // The top qualities save a tenth of the bytes but take ten times as long, while requests wait.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
+const BROTLI = { ...IN_ONE_GO, params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
 
 export async function packCatalog(db: Db, readCatalog = catalogReader()): Promise<PackedCatalog> {
-  const content = await db.transaction().setIsolationLevel('repeatable read').execute(readCatalog);
+  const content = JSON.stringify(await readCatalog(db));
   // A hash of the content is the same on every server, and stays put when a write changes nothing.
-  const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 24);
-  const identity = Buffer.from(JSON.stringify({ version, ...content } satisfies CatalogDocument));
-  const [br, gzipped] = await Promise.all([brotli(identity, BROTLI), gzip(identity)]);
+  const version = createHash('sha256').update(content).digest('hex').slice(0, 24);
+  const identity = Buffer.from(`{"version":"${version}",${content.slice(1)}`);
+  const [br, gzipped] = await Promise.all([brotli(identity, BROTLI), gzip(identity, IN_ONE_GO)]);
   return { etag: `W/"${version}"`, bodies: { br, gzip: gzipped, identity } };
 }

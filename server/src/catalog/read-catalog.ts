@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Menu } from '@pizza/core/catalog/catalog';
+import type { Catalog, Menu } from '@pizza/core/catalog/catalog';
 import { catalogWriter, type CatalogWriter } from '@pizza/core/catalog/catalog-writer';
 import { groupBy } from '@pizza/core/collections';
 import { memoize } from '@pizza/core/memoize';
@@ -13,8 +13,9 @@ import { PLACE_FIELDS } from './columns';
 import { loadItemReader, type ItemReader } from './item-reader';
 import { storedPricesAt, type StoredPrice } from './stored-prices';
 
-// Few enough that other requests get their turn between batches.
-const PLACES_PER_BATCH = 40;
+// Other requests get a turn between batches. With smaller ones, the build would mostly wait for them.
+const PLACES_PER_QUERY = 40;
+const MENUS_PER_TURN = 200;
 
 function toEntry(
   price: StoredPrice,
@@ -46,7 +47,6 @@ async function readPrices(
   places: Place[],
   items: ItemReader,
 ): Promise<Map<Place, PriceEntry[]>> {
-  if (places.length === 0) return new Map();
   const ids = places.map(({ id }) => id);
   const onSale = groupBy(
     (await storedPricesAt(db, ids)).filter(({ retiredAt }) => !retiredAt),
@@ -74,48 +74,58 @@ async function priceDigests(db: Db): Promise<Map<string, string>> {
   return new Map(rows.map(({ placeId, digest }) => [placeId, digest]));
 }
 
-/**
- * A function that packs every active place and its prices, in a transaction that sees one snapshot.
- * Most changes touch one place, so it reads again only the menus that differ from its last call.
- */
+interface Snapshot extends Pick<Catalog, 'isSample' | 'taxRates'> {
+  /** Each menu under a stamp of all that it was made from. */
+  menus: Map<string, Menu>;
+}
+
+/** Most changes touch one place, so only the menus that are not among those known are read. */
+async function readSnapshot(trx: Db, known: Snapshot['menus']): Promise<Snapshot> {
+  const { holdsSamples, ...taxRates } = await trx
+    .selectFrom('installation')
+    .select(['holdsSamples', 'preparedBasisPoints', 'groceryBasisPoints'])
+    .executeTakeFirstOrThrow();
+  const places = await trx
+    .selectFrom('places')
+    .select(['id', ...PLACE_FIELDS])
+    .where('active', '=', true)
+    // A chain's branches share a menu, which compresses best when they stand together.
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  const digests = await priceDigests(trx);
+  const items = await loadItemReader(trx);
+  const stampOf = memoize((place: Place) =>
+    JSON.stringify([place, digests.get(place.id), items.sizeNamesAt(place)]),
+  );
+
+  const changed = places.filter((place) => !known.has(stampOf(place)));
+  const reread = new Map<Place, PriceEntry[]>();
+  for (const batch of batchesOf(changed, PLACES_PER_QUERY)) {
+    for (const [place, prices] of await readPrices(trx, batch, items)) reread.set(place, prices);
+  }
+  const menuAt = (place: Place): Menu =>
+    known.get(stampOf(place)) ?? { place, prices: reread.get(place) ?? [] };
+  const menus = new Map(places.map((place) => [stampOf(place), menuAt(place)]));
+  return { isSample: holdsSamples, taxRates, menus };
+}
+
+/** A function that packs every active place and its prices, as they stand at one moment. */
 export function catalogReader(): (db: Db) => Promise<CatalogWriter['document']> {
-  let known = new Map<string, Menu>();
+  let known: Snapshot['menus'] = new Map();
 
   return async (db) => {
-    const { holdsSamples, ...taxRates } = await db
-      .selectFrom('installation')
-      .select(['holdsSamples', 'preparedBasisPoints', 'groceryBasisPoints'])
-      .executeTakeFirstOrThrow();
-    const places = await db
-      .selectFrom('places')
-      .select(['id', ...PLACE_FIELDS])
-      .where('active', '=', true)
-      // A chain's branches share a menu, which compresses best when they stand together.
-      .orderBy('name')
-      .orderBy('id')
-      .execute();
-    const digests = await priceDigests(db);
-    const items = await loadItemReader(db);
-    const stampOf = memoize((place: Place) =>
-      JSON.stringify([place, digests.get(place.id), items.sizeNamesAt(place)]),
-    );
+    const { menus, ...heading } = await db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute((trx) => readSnapshot(trx, known));
+    known = menus;
 
-    const writer = catalogWriter({ isSample: holdsSamples, taxRates });
-    const current = new Map<string, Menu>();
-    for (const batch of batchesOf(places, PLACES_PER_BATCH)) {
-      const reread = await readPrices(
-        db,
-        batch.filter((place) => !known.has(stampOf(place))),
-        items,
-      );
-      for (const place of batch) {
-        const menu = known.get(stampOf(place)) ?? { place, prices: reread.get(place) ?? [] };
-        current.set(stampOf(place), menu);
-        writer.add(menu);
-      }
+    const writer = catalogWriter(heading);
+    for (const batch of batchesOf([...menus.values()], MENUS_PER_TURN)) {
+      for (const menu of batch) writer.add(menu);
       await setImmediate();
     }
-    known = current;
     return writer.document;
   };
 }
