@@ -1,12 +1,11 @@
 import type { CuratedPlace } from '@pizza/core/api/curation';
 import { nearestTown } from '@pizza/core/county/areas';
-import { milesBetween, type Point } from '@pizza/core/county/distance';
+import type { Point } from '@pizza/core/county/distance';
 import { PLACE_COLUMNS } from '@pizza/core/imports/columns';
 import { knownChain } from '@pizza/core/places/chains';
 import { isWebLink } from '@pizza/core/places/links';
-import { chainKey, PLACE_DEFAULTS, placeIdentity } from '@pizza/core/places/place';
+import { PLACE_DEFAULTS } from '@pizza/core/places/place';
 import { placeFieldsSchema, type PlaceFields } from '@pizza/core/places/place-schema';
-import { searchable } from '@pizza/core/search';
 import { allPlaces } from '../../curation/places';
 import type { Db } from '../../db/database';
 import type { Throttle } from '../../http/throttle';
@@ -15,11 +14,7 @@ import { PLACE_LAYOUT } from '../place-layout';
 import { toCsv } from '../sheet/csv';
 import { writeFields } from '../sheet/layout';
 import { askOverpass, type OsmElement } from './overpass';
-
-// Two sources can pin one supermarket at opposite ends of its parking lot.
-const SAME_SITE_MILES = 0.2;
-
-const FILLER = /\b(the|and|pizza|pizzeria|restaurant|supermarket|market|foods?)\b|&/g;
+import { SamePlaces } from './same-places';
 
 // A curator cannot mend this sheet, so a detail that is missing or unusable is left out.
 const foundPlaceSchema = placeFieldsSchema.extend({
@@ -62,26 +57,6 @@ function toPlace({
   return place.success ? [place.data] : [];
 }
 
-function haveLikeNames(a: PlaceFields, b: PlaceFields): boolean {
-  const [short, long] = [a, b]
-    .map(({ name }) => searchable(name).replace(FILLER, '').replaceAll(' ', '') || searchable(name))
-    .sort((x, y) => x.length - y.length);
-  return short === long || (short.length >= 4 && long.startsWith(short));
-}
-
-function isSamePlace(a: PlaceFields, b: PlaceFields): boolean {
-  if (placeIdentity(a) === placeIdentity(b)) return true;
-  if (a.type !== b.type || milesBetween(a, b) > SAME_SITE_MILES) return false;
-  return (a.chainName !== null && chainKey(a) === chainKey(b)) || haveLikeNames(a, b);
-}
-
-function nearestMatch(place: PlaceFields, stored: CuratedPlace[]): CuratedPlace | undefined {
-  return stored
-    .filter((each) => isSamePlace(each, place))
-    .sort((a, b) => milesBetween(a, place) - milesBetween(b, place))
-    .at(0);
-}
-
 /** A known place keeps all it has. Its blanks are filled once, so one that a curator empties stays empty. */
 function rowForKnown(known: CuratedPlace, found: PlaceFields): Partial<PlaceFields> {
   const { name, type, address } = known;
@@ -112,11 +87,16 @@ export async function findPlaces(
   // A shop is often mapped twice, as a point and as its building. The one that we are linked to
   // goes first, since only its link finds a place that a curator has renamed or moved.
   found.sort((a, b) => Number(isLinked(b)) - Number(isLinked(a)));
-  const seen: PlaceFields[] = [];
+  const [amongStored, amongSeen] = [new SamePlaces(stored), new SamePlaces()];
+  const matched = new Set<CuratedPlace>();
   const rows = found.flatMap((place) => {
-    const known = byOsmId.get(place.osmId) ?? nearestMatch(place, stored);
-    if (known ? seen.includes(known) : seen.some((each) => isSamePlace(each, place))) return [];
-    seen.push(place, known ?? place);
+    const known = byOsmId.get(place.osmId) ?? amongStored.nearest(place);
+    if (known ? matched.has(known) : amongSeen.nearest(place)) return [];
+    amongSeen.add(place);
+    if (known) {
+      matched.add(known);
+      amongSeen.add(known);
+    }
     return [writeFields(PLACE_LAYOUT, known ? rowForKnown(known, place) : place)];
   });
   return Buffer.from(toCsv(PLACE_COLUMNS, rows));
