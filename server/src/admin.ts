@@ -35,6 +35,7 @@ const USAGE = `Usage: npm run admin -- COMMAND
 
 type Context = Database & { settings: AdminSettings };
 type Command = (context: Context, argument: string, flags: ImportFlags) => Promise<void>;
+type Commands = Record<string, Command>;
 
 const environment = loadEnvironment();
 
@@ -80,7 +81,7 @@ const setCurator =
     console.log(`The account is ${isCurator ? 'now' : 'no longer'} a curator.`);
   };
 
-const WITH_ARGUMENT: Record<string, Command> = {
+const WITH_ARGUMENT = {
   'import-places': importFile('places'),
   'import-prices': importFile('prices'),
   'grant-curator': setCurator(true),
@@ -94,9 +95,9 @@ const WITH_ARGUMENT: Record<string, Command> = {
     await endSessions(db, await memberIdOf(db, email));
     console.log('The account is signed out everywhere.');
   },
-};
+} satisfies Commands;
 
-const WITHOUT_ARGUMENT: Record<string, Command> = {
+const WITHOUT_ARGUMENT = {
   'export-places': exportAll('places'),
   'export-prices': exportAll('prices'),
   async 'find-places'({ db, pool, settings }, _, flags) {
@@ -114,7 +115,9 @@ const WITHOUT_ARGUMENT: Record<string, Command> = {
     await db.deleteFrom('sessions').execute();
     console.log('Everyone is signed out.');
   },
-};
+} satisfies Commands;
+
+export type CommandName = keyof typeof WITH_ARGUMENT | keyof typeof WITHOUT_ARGUMENT;
 
 const WITH_FLAGS = ['import-places', 'import-prices', 'find-places'];
 
@@ -137,7 +140,7 @@ function readArguments(): { positionals: string[]; values: ImportFlags } {
 runCommand(async () => {
   const { positionals, values: flags } = readArguments();
   const [name, argument] = positionals;
-  const commands = [{}, WITHOUT_ARGUMENT, WITH_ARGUMENT][positionals.length] ?? {};
+  const commands: Commands = [{}, WITHOUT_ARGUMENT, WITH_ARGUMENT][positionals.length] ?? {};
   if (!Object.hasOwn(commands, name)) throw new OperatorError(USAGE);
   // Ignoring a --dry-run would do the very thing that it was meant to prevent.
   if (Object.keys(flags).length > 0 && !WITH_FLAGS.includes(name))

@@ -2,6 +2,7 @@ import { API_PREFIX } from '@pizza/core/api/endpoint';
 import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import { keyedHash } from './accounts/keyed-hash';
 import { createPasswords } from './accounts/passwords';
+import { sessionFinder } from './accounts/sessions';
 import { apiOf } from './api';
 import { scheduleHousekeeping } from './housekeeping';
 import { serveAppLinks } from './http/app-links';
@@ -47,6 +48,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
     log: server.log,
     hash,
     passwords: createPasswords(hash),
+    findSession: sessionFinder(parts),
     throttle: createThrottle(pool, hash),
   };
   const sheetWorker = startSheetWorker(parts.workerScript, settings.DATABASE_URL);

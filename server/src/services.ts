@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { KeyedHash } from './accounts/keyed-hash';
 import type { Passwords } from './accounts/passwords';
+import type { FindSession } from './accounts/sessions';
 import type { Geocoder } from './curation/geocoder';
 import type { Database } from './db/database';
 import type { Throttle } from './http/throttle';
@@ -21,5 +22,6 @@ export interface Services extends Parts {
   log: FastifyBaseLogger;
   hash: KeyedHash;
   passwords: Passwords;
+  findSession: FindSession;
   throttle: Throttle;
 }

@@ -6,6 +6,7 @@ import { withDatabase, type Db } from '@pizza/server/db/database';
 import { requireMatchingSecret } from '@pizza/server/db/installation';
 import { migrate } from '@pizza/server/db/migrate';
 import { sql } from 'kysely';
+import { ratingFields } from '../support/fixtures';
 import { newDatabase, startServer } from '../support/server';
 import { statusOf } from './support';
 
@@ -92,6 +93,13 @@ async function expectWhatCuratorsSaw(api: Api) {
   expect(undo).toEqual({ undone: 1, kept: 0 });
 }
 
+async function expectNewRatingToShow(scout: Api, guest: Api) {
+  const body = ratingFields({ visitDate: UPGRADE_DAY });
+  const { id } = await scout('POST /places/:id/ratings', { ...pizzeria, body });
+  const { items } = await guest('GET /places/:id/ratings', { ...pizzeria, ...firstPage });
+  expect(items[0].id).toBe(id);
+}
+
 test('a filled database of release 1.0 loses nothing on its way to the newest schema', async () => {
   const DATABASE_URL = await newDatabase({ isMigrated: false });
   await withDatabase(DATABASE_URL, async ({ db, pool }) => {
@@ -121,4 +129,5 @@ test('a filled database of release 1.0 loses nothing on its way to the newest sc
   await expectWhatGuestsSaw(api);
   await expectWhatSamSaw(apiAs('sam-token'));
   await expectWhatCuratorsSaw(apiAs(carla.token));
+  await expectNewRatingToShow(apiAs(carla.token), api);
 });

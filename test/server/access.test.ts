@@ -1,3 +1,4 @@
+import { sessionFinder } from '@pizza/server/accounts/sessions';
 import { guardRoutes } from '@pizza/server/http/access';
 import Fastify from 'fastify';
 import { LOCAL_SETTINGS } from '../../dev/production-server';
@@ -217,7 +218,7 @@ test('a route that names no rule is closed even to a curator', async () => {
   const { token } = await server.addCurator();
   const api = Fastify();
   afterTest(() => api.close());
-  guardRoutes(api, { ...server, settings: LOCAL_SETTINGS });
+  guardRoutes(api, { ...server, findSession: sessionFinder(server), settings: LOCAL_SETTINGS });
   api.get('/forgotten', () => 'Open');
 
   const reply = await api.inject({

@@ -5,6 +5,7 @@ import { catalog } from './migrations/002-catalog';
 import { ratings } from './migrations/003-ratings';
 import { imports } from './migrations/004-imports';
 import { priceChecks } from './migrations/005-price-checks';
+import { ratingVersions } from './migrations/006-rating-versions';
 
 const script = (statements: string): Migration => ({
   up: async (db) => void (await sql.raw(statements).execute(db)),
@@ -17,6 +18,7 @@ const migrations = {
   '003-ratings': script(ratings),
   '004-imports': script(imports),
   '005-price-checks': script(priceChecks),
+  '006-rating-versions': script(ratingVersions),
 };
 
 /** Brings the schema up to date, or up to `last`. Servers that start together take turns. */

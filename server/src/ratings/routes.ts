@@ -2,15 +2,19 @@ import { viewerOf } from '../accounts/session-carrier';
 import { RawJson, type Route } from '../http/route';
 import type { Services } from '../services';
 import { block, blockedBy, unblock } from './blocks';
+import { firstPages } from './first-pages';
 import { deleteRating, editRating, ownRating, ownRatings, postRating } from './own-ratings';
 import { qualityAverages, ratingsPage } from './visible-ratings';
 
 export function ratingRoutes(route: Route, services: Services): void {
   const { db, pool, throttle } = services;
+  const firstPage = firstPages(pool);
 
   route('GET /places/:id/ratings', async ({ params, query, request }) => {
     const viewer = await viewerOf(services, request);
-    const page = await ratingsPage(pool, viewer?.id ?? null, params.id, query.before);
+    const visit = { viewerId: viewer?.id ?? null, placeId: params.id };
+    if (!query.before) return new RawJson(await firstPage(visit));
+    const { page } = await ratingsPage(pool, visit, query.before);
     return new RawJson(JSON.stringify(page));
   });
 

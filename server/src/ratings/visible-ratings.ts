@@ -13,20 +13,42 @@ import { notFound } from '../http/refusals';
 // Recent visits say more about today's bill than old ones, and a bound keeps the query's cost flat.
 const AMOUNTS_FOR_TYPICAL = 50;
 
-// The members that the viewer ($1) has blocked or is blocked by.
-const BLOCKED = `blocked as (
-  select blocked_id as id from blocks where blocker_id = $1
-  union select blocker_id from blocks where blocked_id = $1
+// The members that the viewer has blocked or is blocked by.
+const blockedFor = (viewer: string): string => `blocked as (
+  select blocked_id as id from blocks where blocker_id = ${viewer}
+  union all select blocker_id from blocks where blocked_id = ${viewer}
 )`;
+
+// Null if the viewer's blocks or reports make the place's ratings differ from a guest's.
+const sharedVersionFor = (viewer: string, place: string): string => `
+select concat(
+  (select ratings_version from installation),
+  (select version from rating_totals where place_id = ${place})
+) as version
+from places
+where id = ${place} and active
+  and not exists (
+    select from ratings where place_id = ${place} and author_id = any (array(select id from blocked))
+  )
+  and not exists (
+    select from reports join ratings on ratings.id = rating_id
+    where reporter_id = ${viewer} and place_id = ${place}
+  )`;
+
+const SHARED_VERSIONS = `
+select (with ${blockedFor('"viewerId"')} ${sharedVersionFor('"viewerId"', '"placeId"')})
+from rows from (json_to_recordset($1) as ("viewerId" uuid, "placeId" text)) with ordinality
+order by ordinality`;
 
 /** A viewer's sums are the place's running totals less the few ratings that are blocked. */
 export const RATINGS_PAGE = `
-with ${BLOCKED},
+with ${blockedFor('$1')},
 visible as not materialized (
   select * from ratings
   where place_id = $2 and status = 'visible' and author_id not in (select id from blocked)
 )
 select
+  (${sharedVersionFor('$1', '$2')}),
   coalesce(totals.count, 0) - unseen.count as count,
   totals.quality - unseen.quality as quality,
   totals.value - unseen.value as value,
@@ -62,7 +84,7 @@ cross join (
 where places.id = $2 and places.active`;
 
 const QUALITY_SUMS = `
-with ${BLOCKED},
+with ${blockedFor('$1')},
 unseen as (
   select place_id, count(*), sum(quality) as quality from ratings
   where author_id = any (array(select id from blocked)) and status = 'visible' group by place_id
@@ -73,26 +95,45 @@ from rating_totals totals left join unseen using (place_id)
 where place_id not in (select id from places where not active)`;
 
 interface PageRow extends Scores {
+  version: string | null;
   count: number;
   amounts: number[];
   ratings: (ListedRating & { position: number })[];
 }
 
+/** Someone who looks at a place's ratings. A guest has no id. */
+export interface Visit {
+  viewerId: string | null;
+  placeId: string;
+}
+
+export async function sharedVersions(
+  pool: Pool,
+  visits: readonly Visit[],
+): Promise<(string | null)[]> {
+  const { rows } = await pool.query<Pick<PageRow, 'version'>>({
+    name: 'shared-versions',
+    text: SHARED_VERSIONS,
+    values: [JSON.stringify(visits)],
+  });
+  return rows.map(({ version }) => version);
+}
+
+/** A page, and its shared version at the same moment. */
 export async function ratingsPage(
   pool: Pool,
-  viewerId: string | null,
-  placeId: string,
+  { viewerId, placeId }: Visit,
   before = NEWEST,
-): Promise<ReplyOf<'GET /places/:id/ratings'>> {
+): Promise<{ page: ReplyOf<'GET /places/:id/ratings'>; version: string | null }> {
   const { rows } = await pool.query<PageRow>({
     name: 'ratings-page',
     text: RATINGS_PAGE,
     values: [viewerId, placeId, before],
   });
   if (rows.length === 0) throw notFound('place');
-  const [{ count, amounts, ratings, ...sums }] = rows;
+  const [{ version, count, amounts, ratings, ...sums }] = rows;
   const { items, next } = toPage(ratings, ({ position }) => position);
-  return {
+  const page = {
     items: items.map(({ position, ...rating }) => rating),
     next,
     summary: {
@@ -104,6 +145,7 @@ export async function ratingsPage(
       typicalPaidCents: typicalAmount(amounts),
     },
   };
+  return { page, version };
 }
 
 export async function qualityAverages(
