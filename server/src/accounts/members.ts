@@ -1,4 +1,4 @@
-import { memberSchema, type Member } from '@pizza/core/accounts/account-schema';
+import type { Member } from '@pizza/core/accounts/account-schema';
 import { ApiError, NOT_ALLOWED } from '@pizza/core/api/api-error';
 import { isRudeName } from '@pizza/core/ratings/word-filter';
 import type { Db } from '../db/database';
@@ -7,8 +7,6 @@ import { conflict, invalid } from '../http/refusals';
 import type { Services } from '../services';
 import { refuseGuessablePassword } from './passwords';
 import { endSessions, type Viewer } from './sessions';
-
-export const MEMBER_FIELDS = memberSchema.keyof().options;
 
 const notCurrentPassword = (): Error =>
   invalid('currentPassword', 'This is not your current password.');

@@ -1,12 +1,12 @@
 import type { Member } from '@pizza/core/accounts/account-schema';
 import type { Carrier } from '@pizza/core/api/accounts';
 import { ApiError } from '@pizza/core/api/api-error';
-import type { Db } from '../db/database';
 import { TooManyRequests } from '../http/refusals';
 import { LIMITS } from '../http/throttle';
 import type { Services } from '../services';
 import { checkCode, spendCodes, type CodeAttempt } from './codes';
-import { holdPassword, MEMBER_FIELDS, setPassword } from './members';
+import { createAccount, findAccount } from './credentials';
+import { holdPassword, setPassword } from './members';
 import { refuseGuessablePassword } from './passwords';
 import { startSession } from './sessions';
 
@@ -16,28 +16,6 @@ export interface NewSession {
 }
 
 const wrongPassword = (): Error => new ApiError(401, 'The e-mail address or password is wrong.');
-
-export function findAccount(
-  db: Db,
-  emailHash: string,
-): Promise<(Member & { passwordHash: string | null }) | undefined> {
-  return db
-    .selectFrom('credentials')
-    .innerJoin('members', 'members.id', 'memberId')
-    .select([...MEMBER_FIELDS, 'passwordHash'])
-    .where('emailHash', '=', emailHash)
-    .executeTakeFirst();
-}
-
-export async function createAccount(db: Db, emailHash: string): Promise<Member> {
-  const member = await db
-    .insertInto('members')
-    .defaultValues()
-    .returning(MEMBER_FIELDS)
-    .executeTakeFirstOrThrow();
-  await db.insertInto('credentials').values({ emailHash, memberId: member.id }).execute();
-  return member;
-}
 
 /** Nothing of a sign-up is stored until its code is proved, so an unverified one gains nothing. */
 export async function proveByCode(

@@ -15,7 +15,7 @@ import { pizzeria, startOverpass } from './overpass-server';
 const folder = mkdtempSync(path.join(tmpdir(), 'pizza-admin-'));
 const bundle = path.join(folder, 'admin.js');
 
-const THROUGH_NPM = ['npm', 'run', '--silent', 'admin', '--'];
+const THROUGH_NPM = ['npm', 'run', '--loglevel=notice', 'admin', '--'];
 // The same program starts in a third of the time as one file.
 const BUNDLED = [process.execPath, bundle];
 
@@ -25,7 +25,7 @@ beforeAll(() =>
     outfile: bundle,
     bundle: true,
     platform: 'node',
-    external: ['bcrypt'],
+    minify: true,
   }),
 );
 afterAll(() => rm(folder, { recursive: true }));
@@ -33,8 +33,7 @@ afterAll(() => rm(folder, { recursive: true }));
 /** Runs admin commands as if from a folder that holds sheet.csv. */
 async function adminWith(settings: Record<string, string>, sheet = '') {
   await writeFile(path.join(folder, 'sheet.csv'), sheet);
-  const paths = { INIT_CWD: folder, NODE_PATH: path.resolve('node_modules') };
-  const env = { ...process.env, ...LOCAL_SETTINGS, ...paths, ...settings };
+  const env = { ...process.env, ...LOCAL_SETTINGS, INIT_CWD: folder, ...settings };
 
   return (command: string, [program, ...start] = BUNDLED) => {
     const child = spawn(program, [...start, ...command.split(' ')], { env });
@@ -59,9 +58,22 @@ test('a new database is migrated, filled from OpenStreetMap with credit, and exp
     ...success('1 added, 0 changed, 0 unchanged, 0 older'),
     err: expect.stringContaining('© OpenStreetMap contributors'),
   });
-  expect((await admin('export-places', THROUGH_NPM)).out).toMatch(
-    /^name,type,.*\r\nSole,restaurant,.*\r\n$/,
-  );
+  expect((await admin('export-places')).out).toMatch(/^name,type,.*\r\nSole,restaurant,.*\r\n$/);
+});
+
+test('an export that has npm’s own lines above it imports back unchanged', async () => {
+  const server = await startServer();
+  await server.addPrice(await server.addPlace(), { deal: { code: 'HALF' } });
+  const settings = { DATABASE_URL: server.databaseUrl };
+  const exporter = await adminWith(settings);
+  const { out } = await exporter('export-prices', THROUGH_NPM);
+  expect(out).toMatch(/^\n> .*\n> .*export-prices\n\nplace,/);
+
+  const importer = await adminWith(settings, out);
+  expect(await importer('import-prices sheet.csv')).toEqual({
+    ...success('0 added, 0 changed, 1 unchanged, 0 older'),
+    err: '',
+  });
 });
 
 test('a sheet with a bad row is refused, tried, imported without the row and undone', async () => {
