@@ -1,4 +1,5 @@
 import type { ScopedSizeName } from '@pizza/core/api/curation';
+import { groupBy } from '@pizza/core/collections';
 import { memoize } from '@pizza/core/memoize';
 import { chainKey, type Place } from '@pizza/core/places/place';
 import { itemFacts, type ItemDescription, type ItemFacts } from '@pizza/core/value/item-facts';
@@ -20,18 +21,21 @@ export async function loadItemReader(db: Db): Promise<ItemReader> {
     .orderBy('placeId')
     .orderBy('diameterIn')
     .execute();
+  const ofPlace = groupBy(stored, ({ placeId }) => placeId);
+  const ofChain = groupBy(
+    stored.filter(({ placeId }) => !placeId),
+    chainKey,
+  );
 
   const sizeNamesAt = memoize(
     (place: Seller): ScopedSizeName[] =>
-      stored
-        .filter((row) =>
-          row.placeId ? row.placeId === place.id : chainKey(row) === chainKey(place),
-        )
-        .map(({ name, diameterIn, placeId }) => ({
+      [...(ofPlace.get(place.id) ?? []), ...(ofChain.get(chainKey(place)) ?? [])].map(
+        ({ name, diameterIn, placeId }) => ({
           name,
           diameterIn,
           scope: placeId ? 'place' : 'chain',
-        })),
+        }),
+      ),
     (place) => place.id,
   );
 

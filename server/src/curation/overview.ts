@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@pizza/core/api/contract';
 import type { PlaceSummary } from '@pizza/core/api/curation';
-import { DAY_MS } from '@pizza/core/county/time';
+import { countyDay, DAY_MS } from '@pizza/core/county/time';
 import { AGING_DAYS, FRESH_DAYS } from '@pizza/core/prices/freshness';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
@@ -10,7 +10,7 @@ const shownPrices = (now: Date): RawBuilder<unknown> => sql`(
   select entry.place_id, coalesce(confirmed_at, refreshed_at) as vouched_at
   from price_entries entry
   left join confirmed_prices on price_entry_id = entry.id
-  where retired_at is null and coalesce(deal ->> 'endsOn' >= county_day(${now})::text, true)
+  where retired_at is null and coalesce(deal ->> 'endsOn' >= ${countyDay(now.getTime())}, true)
 )`;
 
 export async function overview(db: Db, now: Date): Promise<ReplyOf<'GET /curator/overview'>> {

@@ -1,5 +1,5 @@
 import { editedMeanwhile, unavailable } from '../http/refusals';
-import type { Route } from '../http/route';
+import { RawJson, type Route } from '../http/route';
 import type { Services } from '../services';
 import { overview, recheckQueue } from './overview';
 import { addPlace, editPlace, placeWorkspace, requireBranches } from './places';
@@ -9,7 +9,10 @@ import { setSizeName } from './size-names';
 
 export function curationRoutes(route: Route, { db, geocoder, log, now }: Services): void {
   route('GET /curator/overview', () => overview(db, now()));
-  route('GET /curator/places', () => recheckQueue(db, now()));
+  route(
+    'GET /curator/places',
+    async () => new RawJson(JSON.stringify(await recheckQueue(db, now()))),
+  );
   route('GET /curator/places/:id', ({ params }) => placeWorkspace(db, params.id));
   route('POST /curator/places', ({ body }) => addPlace(db, body));
   route('PUT /curator/places/:id', ({ params, body }) => editPlace(db, params.id, body));

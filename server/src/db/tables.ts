@@ -164,7 +164,5 @@ export interface Tables {
   imports: Imports;
   importChanges: { importId: number; revision: number };
   priceChecks: PriceChecks;
-  confirmations: { id: number };
-  secondedConfirmations: { id: number };
   confirmedPrices: { placeId: string; priceEntryId: number; confirmedAt: Date };
 }

@@ -12,7 +12,7 @@ import * as z from 'zod';
 import type { Viewer } from '../accounts/sessions';
 import { FILE_TYPE } from './openapi';
 
-/** A reply that is JSON already. The busiest routes use it, and tests hold it to their schema. */
+/** A reply that is JSON already. The busiest and longest use it, and tests hold them to their schema. */
 export class RawJson {
   constructor(readonly payload: string | Buffer) {}
 }

@@ -1,3 +1,4 @@
+import { contract } from '@pizza/core/api/contract';
 import { countyDay } from '@pizza/core/county/time';
 import { daysAgo } from '../../support/fixtures';
 import { atOnce } from '../../support/requests';
@@ -20,6 +21,8 @@ test('the queue runs: disputed, without prices, longest unchecked, deactivated',
   await recheck(curator, await open(curator, place));
 
   expect(await queue()).toEqual(['Disputed', 'Aging', 'Empty', place.name, 'Closed']);
+  const reply = await curator.api('GET /curator/places');
+  expect(contract['GET /curator/places'].reply.parse(reply)).toEqual(reply);
 });
 
 test('the overview counts the prices that residents see, by whole days elapsed', async () => {
