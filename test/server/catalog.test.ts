@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { contract } from '@pizza/core/api/contract';
 import { openCatalog } from '@pizza/core/catalog/catalog';
 import { countyDay } from '@pizza/core/county/time';
+import { lockTable } from '../operation/support';
+import { statusOf } from '../support/requests';
 import { startServer } from '../support/server';
 
 test('the catalog and a place’s own route show what is on sale, in the contract’s shape', async () => {
@@ -57,4 +60,29 @@ test('the catalog is compressed as asked, and its ETag moves only with its conte
   expect((await get(known)).status).toBe(304);
   await server.db.updateTable('priceEntries').set({ priceCents: 1_300 }).execute();
   expect((await (await get(known)).json()).prices.cents).toEqual([1_300]);
+});
+
+test('a request that follows a change is never given the build that was under way', async () => {
+  const server = await startServer();
+  await server.addPrice(await server.addPlace());
+  const lock = await lockTable(server, 'size_names');
+  const before = server.api('GET /catalog');
+  await lock.untilWaiting(1);
+
+  await server.db.updateTable('priceEntries').set({ priceCents: 1_300 }).execute();
+  const after = server.api('GET /catalog');
+  // Its look at the version is the only query that can end.
+  await once(server.pool, 'release');
+  await lock.release();
+
+  expect((await before).prices.cents).toEqual([1_200]);
+  expect((await after).prices.cents).toEqual([1_300]);
+});
+
+test('a build that failed is tried again by the next request', async () => {
+  const { api, pool } = await startServer();
+  await pool.query('alter table size_names rename to mislaid');
+  expect(await statusOf(api('GET /catalog'))).toBe(500);
+  await pool.query('alter table mislaid rename to size_names');
+  expect(await statusOf(api('GET /catalog'))).toBe('ok');
 });

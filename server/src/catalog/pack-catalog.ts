@@ -1,13 +1,16 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { memoize } from '@pizza/core/memoize';
 import type { Db } from '../db/database';
 import { catalogReader } from './read-catalog';
 
+type Encoding = 'br' | 'gzip' | 'identity';
+
 export interface PackedCatalog {
   etag: string;
-  /** The document's bytes in each content encoding. */
-  bodies: Record<string, Buffer>;
+  /** The document's bytes. Each encoding is made when it is first asked for. */
+  bodyIn: (encoding: Encoding) => Promise<Buffer>;
 }
 
 const brotli = promisify(zlib.brotliCompress);
@@ -19,11 +22,16 @@ const IN_ONE_GO = { chunkSize: 2 ** 20 };
 // The top qualities save a tenth of the bytes but take ten times as long, while requests wait.
 const BROTLI = { ...IN_ONE_GO, params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
 
+const ENCODERS: Record<Encoding, (json: Buffer) => Promise<Buffer>> = {
+  br: (json) => brotli(json, BROTLI),
+  gzip: (json) => gzip(json, IN_ONE_GO),
+  identity: (json) => Promise.resolve(json),
+};
+
 export async function packCatalog(db: Db, readCatalog = catalogReader()): Promise<PackedCatalog> {
   const content = JSON.stringify(await readCatalog(db));
   // A hash of the content is the same on every server, and stays put when a write changes nothing.
   const version = createHash('sha256').update(content).digest('hex').slice(0, 24);
-  const identity = Buffer.from(`{"version":"${version}",${content.slice(1)}`);
-  const [br, gzipped] = await Promise.all([brotli(identity, BROTLI), gzip(identity, IN_ONE_GO)]);
-  return { etag: `W/"${version}"`, bodies: { br, gzip: gzipped, identity } };
+  const json = Buffer.from(`{"version":"${version}",${content.slice(1)}`);
+  return { etag: `W/"${version}"`, bodyIn: memoize((encoding) => ENCODERS[encoding](json)) };
 }

@@ -6,14 +6,14 @@ import type { Services } from '../services';
 import { catalogCache } from './catalog-cache';
 import { priceHistory } from './price-history';
 
-const SMALLEST_FIRST = ['br', 'gzip'];
+const SMALLEST_FIRST = ['br', 'gzip'] as const;
 
 export function catalogRoutes(route: Route, services: Services): void {
   const { db, settings } = services;
   const current = catalogCache(services);
 
   route('GET /catalog', async ({ request, reply }) => {
-    const { etag, bodies } = await current.catalog();
+    const { etag, bodyIn } = await current.catalog();
     reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
     if (fresh({ 'if-none-match': request.headers['if-none-match'] }, { etag })) {
       reply.code(304);
@@ -22,7 +22,7 @@ export function catalogRoutes(route: Route, services: Services): void {
     const accepted = new Negotiator(request).encodings(SMALLEST_FIRST);
     const encoding = SMALLEST_FIRST.find((name) => accepted.includes(name));
     if (encoding) reply.header('content-encoding', encoding);
-    return new RawJson(bodies[encoding ?? 'identity']);
+    return new RawJson(await bodyIn(encoding ?? 'identity'));
   });
 
   route('GET /places/:id', async ({ params }) => {
