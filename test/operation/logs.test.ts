@@ -43,9 +43,9 @@ test('the cause of a 500 goes to the log and not to the caller', async () => {
 test('a reply that breaks its schema is logged with the field at fault', async () => {
   const server = await startServer();
   const curator = await server.addCurator();
-  await server.addPlace({ address: 'x'.repeat(201) });
+  const params = await server.addPlace({ address: 'x'.repeat(201) });
 
-  expect(await statusOf(curator.api('GET /curator/places'))).toBe(500);
+  expect(await statusOf(curator.api('GET /curator/places/:id', { params }))).toBe(500);
   expect(entriesOf(server, 'Request failed')[0].err.cause).toContain('"address"');
 });
 
