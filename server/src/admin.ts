@@ -16,6 +16,7 @@ import { createThrottle } from './http/throttle';
 import { exportSheet } from './imports/export-sheet';
 import { importCommand, type ImportFlags } from './imports/import-command';
 import { findPlaces } from './imports/osm/find-places';
+import { askOverpass } from './imports/osm/overpass';
 import { undoImport } from './imports/undo-import';
 import { OperatorError, runCommand } from './operator-error';
 import { loadEnvironment, readAdminSettings, readSecret, type AdminSettings } from './settings';
@@ -102,7 +103,7 @@ const WITHOUT_ARGUMENT = {
   'export-prices': exportAll('prices'),
   async 'find-places'({ db, pool, settings }, _, flags) {
     const throttle = createThrottle(pool, await secretHash(db));
-    const file = await findPlaces(db, throttle, settings.OVERPASS_URL);
+    const file = await findPlaces(db, await askOverpass(settings.OVERPASS_URL, throttle));
     console.error(`Place data ${OPENSTREETMAP_CREDIT}`);
     await importCommand(
       db,

@@ -7,7 +7,7 @@ import type { Route } from '../http/route';
 import { OperatorError } from '../operator-error';
 import type { Services } from '../services';
 import { importStatus, runDraft } from './drafts';
-import { findPlaces } from './osm/find-places';
+import { askOverpass } from './osm/overpass';
 import type { SheetWorker } from './sheet-worker';
 
 export function importRoutes(route: Route, services: Services, worker: SheetWorker): void {
@@ -21,13 +21,13 @@ export function importRoutes(route: Route, services: Services, worker: SheetWork
   );
 
   route('POST /curator/imports/find-places', async ({ viewer }) => {
-    const file = await findPlaces(db, throttle, settings.OVERPASS_URL).catch((error: unknown) => {
+    const elements = await askOverpass(settings.OVERPASS_URL, throttle).catch((error: unknown) => {
       throw error instanceof OperatorError ? unavailable(error.message) : error;
     });
     return saveDraft({
       kind: 'places',
       fileName: OPENSTREETMAP_CREDIT,
-      file,
+      file: await worker.run('findPlacesTask', elements),
       createdBy: viewer.id,
     });
   });

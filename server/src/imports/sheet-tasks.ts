@@ -4,6 +4,8 @@ import type { SheetKind } from '@pizza/core/imports/columns';
 import { withDatabase } from '../db/database';
 import { exportSheet } from './export-sheet';
 import { importSheet, type ImportJob, type ImportResult } from './import-sheet';
+import { findPlaces } from './osm/find-places';
+import type { OsmElement } from './osm/overpass';
 import { undoImport, type UndoResult } from './undo-import';
 
 export interface Task<Input> {
@@ -23,6 +25,9 @@ export const importTask = ({
 
 export const exportTask = ({ databaseUrl, input }: Task<SheetKind>): Promise<string> =>
   withDatabase(databaseUrl, ({ db }) => exportSheet(db, input));
+
+export const findPlacesTask = ({ databaseUrl, input }: Task<OsmElement[]>): Promise<Uint8Array> =>
+  withDatabase(databaseUrl, ({ db }) => findPlaces(db, input));
 
 export const undoTask = ({ databaseUrl, input }: Task<number>): Promise<UndoResult | null> =>
   withDatabase(databaseUrl, ({ db }) => undoImport(db, input));

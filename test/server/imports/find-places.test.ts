@@ -1,13 +1,17 @@
 import { keyedHash } from '@pizza/server/accounts/keyed-hash';
 import { createThrottle } from '@pizza/server/http/throttle';
 import { findPlaces } from '@pizza/server/imports/osm/find-places';
+import { askOverpass } from '@pizza/server/imports/osm/overpass';
 import { csv, PLACES, setUpImporter } from './importer';
 import { pizzeria, startOverpass } from './overpass-server';
 
 const { database, importPlaces, places, everything } = setUpImporter();
 
-const ask = (url: string | null) =>
-  findPlaces(database().db, createThrottle(database().pool, keyedHash('a secret')), url);
+const ask = async (url: string | null) =>
+  findPlaces(
+    database().db,
+    await askOverpass(url, createThrottle(database().pool, keyedHash('a secret'))),
+  );
 
 async function importFound(...elements: object[]) {
   const { url } = await startOverpass({ elements });

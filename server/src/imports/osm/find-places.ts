@@ -8,12 +8,10 @@ import { PLACE_DEFAULTS } from '@pizza/core/places/place';
 import { placeFieldsSchema, type PlaceFields } from '@pizza/core/places/place-schema';
 import { allPlaces } from '../../curation/places';
 import type { Db } from '../../db/database';
-import type { Throttle } from '../../http/throttle';
-import { OperatorError } from '../../operator-error';
 import { PLACE_LAYOUT } from '../place-layout';
 import { toCsv } from '../sheet/csv';
 import { writeFields } from '../sheet/layout';
-import { askOverpass, type OsmElement } from './overpass';
+import type { OsmElement } from './overpass';
 import { SamePlaces } from './same-places';
 
 // A curator cannot mend this sheet, so a detail that is missing or unusable is left out.
@@ -71,14 +69,9 @@ function rowForKnown(known: CuratedPlace, found: PlaceFields): Partial<PlaceFiel
   };
 }
 
-/** The county's pizzerias and supermarkets in OpenStreetMap, as a places file ready to import. */
-export async function findPlaces(
-  db: Db,
-  throttle: Throttle,
-  overpassUrl: string | null,
-): Promise<Buffer> {
-  if (!overpassUrl) throw new OperatorError('Finding places is switched off: set OVERPASS_URL.');
-  const found = (await askOverpass(overpassUrl, throttle)).flatMap(toPlace);
+/** The pizzerias and supermarkets in Overpass's answer, as a places file ready to import. */
+export async function findPlaces(db: Db, elements: OsmElement[]): Promise<Buffer> {
+  const found = elements.flatMap(toPlace);
   const stored = await allPlaces(db);
 
   const byOsmId = new Map(stored.map((place) => [place.osmId, place]));

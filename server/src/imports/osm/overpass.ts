@@ -43,7 +43,8 @@ function post(url: string): Promise<Response | null> {
 }
 
 /** Asks Overpass as its usage policy wants: one request at a time, and a rest after a 429. */
-export async function askOverpass(url: string, throttle: Throttle): Promise<OsmElement[]> {
+export async function askOverpass(url: string | null, throttle: Throttle): Promise<OsmElement[]> {
+  if (!url) throw new OperatorError('Finding places is switched off: set OVERPASS_URL.');
   if (!(await throttle.isWithin('overpass', EVERYONE))) throw busy();
   const response = await post(url);
   // An error comes as HTML, whatever format was asked for.
