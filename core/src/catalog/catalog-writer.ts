@@ -42,16 +42,32 @@ export function catalogWriter(heading: Pick<Catalog, 'isSample' | 'taxRates'>): 
   function add(menu: Menu): void {
     document.places.push(menu.place);
     prices.countByPlace.push(menu.prices.length);
-    for (const { id, item, size, source, refreshedAt, ...entry } of menu.prices) {
-      const kindBits = item.kinds.reduce((bits, kind) => bits | (1 << KINDS.indexOf(kind)), 0);
+    for (const {
+      id,
+      item,
+      size,
+      deal,
+      priceCents,
+      source,
+      refreshedAt,
+      confirmedByScouts,
+    } of menu.prices) {
+      const { name, kinds, isMeal } = item;
+      const { label, areaSqIn, weightOz } = size;
+      const category = CATEGORIES.indexOf(item.category);
+      const kindBits = kinds.reduce((bits, kind) => bits | (1 << KINDS.indexOf(kind)), 0);
       const minute = refreshedAt === null ? null : Math.floor(refreshedAt / MINUTE_MS);
       prices.idSteps.push(id - lastId);
-      prices.cents.push(entry.priceCents);
-      items.add([item.name, CATEGORIES.indexOf(item.category), kindBits, item.isMeal]);
-      sizes.add([size.label, size.areaSqIn, size.weightOz]);
-      deals.add(entry.deal);
-      sources.add([source.type, source.note]);
-      refreshes.add([minute, entry.confirmedByScouts]);
+      prices.cents.push(priceCents);
+      // Requests wait for this, and these keys are quicker to make than JSON.
+      items.add(`${category} ${kindBits} ${isMeal} ${name}`, [name, category, kindBits, isMeal]);
+      sizes.add(`${areaSqIn} ${weightOz} ${label}`, [label, areaSqIn, weightOz]);
+      deals.add(JSON.stringify(deal), deal);
+      sources.add(source.note === null ? source.type : `${source.type} ${source.note}`, [
+        source.type,
+        source.note,
+      ]);
+      refreshes.add(`${minute} ${confirmedByScouts}`, [minute, confirmedByScouts]);
       lastId = id;
     }
   }

@@ -9,16 +9,16 @@ export interface Column<Value> {
 
 export interface ColumnWriter<Value> {
   column: Column<Value>;
-  add(value: Value): void;
+  /** Equal values, and only those, must have equal keys. */
+  add(key: string | number, value: Value): void;
 }
 
 export function columnWriter<Value>(): ColumnWriter<Value> {
   const column: Column<Value> = { values: [], refs: [] };
-  const refs = new Map<string, number>();
+  const refs = new Map<string | number, number>();
   return {
     column,
-    add(value) {
-      const key = JSON.stringify(value);
+    add(key, value) {
       const ref = refs.get(key);
       if (ref === undefined) refs.set(key, column.values.push(value));
       column.refs.push(ref ?? 0);
