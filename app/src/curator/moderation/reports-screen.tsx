@@ -44,7 +44,7 @@ function ReportedCard({
         ? api('PUT /curator/members/:id/suspension', { params: { id: rating.authorId } })
         : api('PUT /curator/ratings/:id/verdict', {
             params: { id: rating.id },
-            body: { verdict: action },
+            body: { verdict: action, onlyIfReported: true },
           }),
     onDone: ({ logId }, action) => onDone({ logId, message: messages[action] }),
   });
