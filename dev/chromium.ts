@@ -20,7 +20,7 @@ const UNUSED_FEATURES = [
 ];
 
 /** The system's Chromium, which can reach nothing but loopback, from a page or from a service worker. */
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(...flags: string[]): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -32,6 +32,7 @@ export function launchChromium(): Promise<Browser> {
       `--disable-features=${UNUSED_FEATURES.join()}`,
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ...flags,
     ],
   });
 }
