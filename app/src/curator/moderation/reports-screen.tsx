@@ -1,7 +1,7 @@
 import type { ReportedRating, Verdict } from '@pizza/core/api/moderation';
 import { groupBy } from '@pizza/core/collections';
 import { REPORT_REASON_LABELS } from '@pizza/core/ratings/rating';
-import { counted, dotted } from '@pizza/core/words';
+import { dotted } from '@pizza/core/words';
 import { useState, type ReactNode } from 'react';
 import { RatingCard } from '../../ratings/rating-card';
 import { ListScreen } from '../../runtime/list-screen';
@@ -21,9 +21,9 @@ interface Done {
 /** A line for each different report: "Spam (3 scouts)". */
 function describeReports({ reports }: ReportedRating): string {
   const alike = groupBy(reports, ({ reason, note }) => dotted(REPORT_REASON_LABELS[reason], note));
-  return Array.from(alike, ([text, { length }]) => `${text} (${counted(length, 'scout')})`).join(
-    '\n',
-  );
+  return Array.from(alike, ([text, { length }]) =>
+    length > 1 ? `${text} (${length} scouts)` : text,
+  ).join('\n');
 }
 
 function ReportedCard({
