@@ -29,6 +29,8 @@
       }
       body {
         overflow: hidden;
+        /* The header's band, until the app has drawn its own. */
+        box-shadow: inset 0 calc(48px + env(safe-area-inset-top)) light-dark(#be2f19, #4a1810);
       }
       #root {
         display: flex;
