@@ -1,5 +1,6 @@
 import type { TypeFilter as Filter } from '@pizza/core/places/nearby';
 import { PLACE_TYPES } from '@pizza/core/places/place';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { usePreference } from '../runtime/runtime';
 import { Segmented } from '../ui/choice';
@@ -11,7 +12,7 @@ const LABELS: Record<Filter, string> = {
 };
 
 /** The one remembered filter that the list and the map share. */
-export function TypeFilter(): ReactNode {
+export const TypeFilter = memo(function TypeFilter(): ReactNode {
   const [filter, setFilter] = usePreference('lastFilter');
   return (
     <Segmented<Filter>
@@ -22,4 +23,4 @@ export function TypeFilter(): ReactNode {
       onChange={setFilter}
     />
   );
-}
+});

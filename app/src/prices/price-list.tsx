@@ -21,9 +21,9 @@ import { space, themed } from '../ui/theme';
 import { PlaceLine } from './place-line';
 import { PriceRow } from './price-row';
 
-// Both err on the low side, so that a row in view is never taken for one below it.
-const HEIGHT_BESIDE_ROWS = 220;
-const ROW_HEIGHT = 80;
+// Rough figures will do: a row that they leave out is only a frame late.
+const HEIGHT_BESIDE_ROWS = 280;
+const ROW_HEIGHT = 82;
 
 function useOpenPlace(): (entry: PriceEntry) => void {
   const stack = useStack();
@@ -132,7 +132,7 @@ export function PriceList({ listing, question, header, empty }: Props): ReactNod
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl()}
       initialNumToRender={rowsInView}
-      windowSize={isScrolled ? 9 : 3}
+      windowSize={isScrolled ? 9 : 2.5}
       onScroll={({ nativeEvent }) =>
         setScrolledFor(nativeEvent.contentOffset.y > 0 ? question : '')
       }

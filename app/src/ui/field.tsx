@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
@@ -76,7 +77,7 @@ interface SearchProps {
   onSubmitEditing?: () => void;
 }
 
-export function SearchField({ label, ...props }: SearchProps): ReactNode {
+export const SearchField = memo(function SearchField({ label, ...props }: SearchProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.search}>
@@ -105,7 +106,7 @@ export function SearchField({ label, ...props }: SearchProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   input: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { themed, TYPE, type Tone } from './theme';
@@ -7,10 +8,15 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  style,
+  ...props
+}: Props): ReactNode {
   const tones = useTones();
   return <NativeText style={[styles.text, styles[variant], tones[tone], style]} {...props} />;
-}
+});
 
 /** The title of a part of a screen. The screen's own title is in its header. */
 export function Heading(props: Props): ReactNode {
