@@ -97,6 +97,17 @@ test('a changed price takes three actions', async () => {
   ]);
 });
 
+test('a digit typed the instant that a price takes the focus is kept', async () => {
+  const app = await openCounting('/curator/recheck');
+  await app.page.getByLabel('Price of Veggie · 14"').evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+  await app.page.keyboard.type('3.50');
+  expect(await app.typedIn('Price of Veggie · 14"')).toBe('13.50');
+});
+
 test('a chain’s whole menu at every branch, with a change and a retirement, takes five', async () => {
   const app = await openCounting('/curator/recheck');
   await app.tap('All 3 branches');

@@ -5,12 +5,12 @@ import { describeDeal } from '@pizza/core/prices/deal';
 import { FRESHNESS_LABELS, freshnessOf } from '@pizza/core/prices/freshness';
 import { dotted } from '@pizza/core/words';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AS_DECIMAL } from '../../forms/field-kinds';
 import { useStack } from '../../navigation/use-stack';
 import { useNow } from '../../runtime/clock';
 import { IconButton } from '../../ui/button';
-import { FieldError, Input } from '../../ui/field';
+import { FieldError, Input, type InputProps } from '../../ui/field';
 import { PanelItem, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, textRoom } from '../../ui/theme';
@@ -23,6 +23,12 @@ interface Props {
   onEdit: (price: CuratedPrice, change: Partial<Edit>) => void;
   onSubmit: () => void;
 }
+
+// On the web, selectTextOnFocus acts late, and the next key would then erase a quick typist's first.
+const SELECTS_ON_FOCUS = Platform.select<InputProps>({
+  web: { onFocus: ({ target }) => target instanceof HTMLInputElement && target.select() },
+  default: { selectTextOnFocus: true },
+});
 
 function Line({ placeId, price, edit, onEdit, onSubmit }: Props): ReactNode {
   const stack = useStack();
@@ -48,7 +54,7 @@ function Line({ placeId, price, edit, onEdit, onSubmit }: Props): ReactNode {
             value={text}
             readOnly={isRetired}
             isInvalid={Boolean(error)}
-            selectTextOnFocus
+            {...SELECTS_ON_FOCUS}
             style={styles.price}
             onChangeText={(typedText) => onEdit(price, { text: typedText })}
             onSubmitEditing={() => onSubmit()}
