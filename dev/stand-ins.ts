@@ -1,5 +1,5 @@
 import { searchable } from '@pizza/core/search';
-import type { Geocoder } from '@pizza/server/curation/geocoder';
+import type { Geocoder } from '@pizza/server/geocoding/geocoder';
 import type { WorkerScript } from '@pizza/server/imports/sheet-worker';
 import type { Mailer } from '@pizza/server/mail/mailer';
 import addresses from './addresses.json';

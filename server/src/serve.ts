@@ -1,8 +1,8 @@
 import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import type { FastifyBaseLogger } from 'fastify';
-import { censusGeocoder } from './curation/census-geocoder';
 import { openDatabase } from './db/database';
+import { censusGeocoder } from './geocoding/census-geocoder';
 import { webAppFrom } from './http/web-app';
 import { smtpMailer } from './mail/smtp-mailer';
 import { buildServer } from './server';

@@ -1,7 +1,6 @@
 import type { TypeFilter as Filter } from '@pizza/core/places/nearby';
 import { PLACE_TYPES } from '@pizza/core/places/place';
-import { memo } from 'react';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePreference } from '../runtime/runtime';
 import { Segmented } from '../ui/choice';
 

@@ -1,5 +1,4 @@
-import { memo } from 'react';
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';

@@ -12,7 +12,6 @@ import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import GlobeIcon from 'lucide-react-native/icons/globe';
-import HeartIcon from 'lucide-react-native/icons/heart';
 import InfoIcon from 'lucide-react-native/icons/info';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
@@ -58,7 +57,6 @@ const ICONS = {
   pin: MapPinIcon,
   people: UsersIcon,
   star: StarIcon,
-  heart: HeartIcon,
   profile: UserRoundIcon,
   search: SearchIcon,
   close: XIcon,

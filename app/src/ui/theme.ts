@@ -54,7 +54,7 @@ const dark: Colors = {
   scrim: '#000000B0',
 };
 
-export const PALETTES = { light, dark };
+const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
 export const PLACE_TONES = { restaurant: 'tomato', grocery: 'basil' } satisfies Record<

@@ -2,7 +2,7 @@ import { ApiError, type Problem } from './api-error';
 import type { EndpointName, ReplyOf, RequestOf } from './contract';
 import { API_PREFIX } from './endpoint';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Other sites cannot make a browser send this header, so it shows that a request is the app's own. */
 export const APP_HEADER = 'x-pizza-app';

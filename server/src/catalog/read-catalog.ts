@@ -1,13 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Catalog, Menu } from '@pizza/core/catalog/catalog';
 import { catalogWriter, type CatalogWriter } from '@pizza/core/catalog/catalog-writer';
-import { groupBy } from '@pizza/core/collections';
+import { batchesOf, groupBy } from '@pizza/core/collections';
 import { memoize } from '@pizza/core/memoize';
 import type { Place } from '@pizza/core/places/place';
 import type { PriceEntry } from '@pizza/core/prices/price-entry';
 import type { ItemFacts } from '@pizza/core/value/item-facts';
 import { sql } from 'kysely';
-import { batchesOf } from '../db/batches';
 import type { Db } from '../db/database';
 import { PLACE_FIELDS } from './columns';
 import { loadItemReader, type ItemReader } from './item-reader';

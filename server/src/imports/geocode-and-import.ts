@@ -1,6 +1,6 @@
 import { SHEET_LIMITS } from '@pizza/core/imports/columns';
 import pLimit from 'p-limit';
-import type { Geocoder } from '../curation/geocoder';
+import type { Geocoder } from '../geocoding/geocoder';
 import { OperatorError } from '../operator-error';
 import type { ImportJob, ImportResult, OnProgress } from './import-sheet';
 

@@ -1,7 +1,6 @@
 import type { CuratedPlace } from '@pizza/core/api/curation';
-import { groupBy } from '@pizza/core/collections';
+import { batchesOf, groupBy } from '@pizza/core/collections';
 import { storedPricesAt, type StoredPrice } from '../catalog/stored-prices';
-import { batchesOf } from '../db/batches';
 import type { Db } from '../db/database';
 
 const PLACES_AT_ONCE = 25;

@@ -1,7 +1,7 @@
+import { batchesOf } from '@pizza/core/collections';
 import type { SheetKind } from '@pizza/core/imports/columns';
 import { sql, type RawBuilder } from 'kysely';
 import { PLACE_FIELDS, PRICE_FIELDS } from '../catalog/columns';
-import { batchesOf } from '../db/batches';
 import type { Db } from '../db/database';
 
 /** Records to write, with the fields of their table. Those that change a stored one have its id. */

@@ -1,8 +1,8 @@
 import type { ImportOptions } from '@pizza/core/api/imports';
 import type { SheetKind } from '@pizza/core/imports/columns';
 import { priceHistory } from '@pizza/server/catalog/price-history';
-import type { Geocoder } from '@pizza/server/curation/geocoder';
 import { openDatabase, type Database } from '@pizza/server/db/database';
+import type { Geocoder } from '@pizza/server/geocoding/geocoder';
 import { exportSheet } from '@pizza/server/imports/export-sheet';
 import { geocodeAndImport } from '@pizza/server/imports/geocode-and-import';
 import { importSheet, type OnProgress } from '@pizza/server/imports/import-sheet';

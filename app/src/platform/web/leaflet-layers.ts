@@ -1,5 +1,4 @@
-import type { Area } from '@pizza/core/county/areas';
-import { findArea, TOWNS } from '@pizza/core/county/areas';
+import { findArea, TOWNS, type Area } from '@pizza/core/county/areas';
 import { COUNTY_OUTLINE } from '@pizza/core/county/boundary';
 import { memoize } from '@pizza/core/memoize';
 import L from 'leaflet';

@@ -1,5 +1,12 @@
-import { amountOf, endsRange, isWithin, MIXED_NUMBER, soleValue } from './amounts';
-import type { Measurement, Range } from './amounts';
+import {
+  amountOf,
+  endsRange,
+  isWithin,
+  MIXED_NUMBER,
+  soleValue,
+  type Measurement,
+  type Range,
+} from './amounts';
 import { allMatches, anyOf, anyWord, NUMBER_START, part, TIMES, WORD_END } from './patterns';
 import { SIDE } from './sides';
 import { namesSeveralSizes } from './size-names';

@@ -3,8 +3,7 @@ import { isWithin, type Range } from './amounts';
 import { roundArea, statedArea } from './area';
 import { isPricedEach, packCount, pizzaCount } from './counts';
 import { withoutSides } from './sides';
-import { namedSize, withInchMarks, withUsualNames } from './size-names';
-import type { SizeName } from './size-names';
+import { namedSize, withInchMarks, withUsualNames, type SizeName } from './size-names';
 import { isSoldBySlice, sliceArea, sliceCount } from './slices';
 import { statedWeight, type StatedWeight } from './weight';
 

@@ -1,5 +1,13 @@
-import { amountOf, endsRange, FRACTION, isWithin, MIXED_NUMBER, soleValue } from './amounts';
-import type { Measurement, Range } from './amounts';
+import {
+  amountOf,
+  endsRange,
+  FRACTION,
+  isWithin,
+  MIXED_NUMBER,
+  soleValue,
+  type Measurement,
+  type Range,
+} from './amounts';
 import { allMatches, anyOf, NUMBER_START, part, TIMES, WORD_END } from './patterns';
 import { namesSide } from './sides';
 
