@@ -70,6 +70,15 @@ test('a guest’s filters mask rude words and hide pending ratings, and change n
   await app.doesNotSee('Buy my stuff');
 });
 
+test('a sign-in screen that could not be fetched says so, and comes with the connection', async () => {
+  const app = await launch(server, { path: '/profile' });
+  await app.setOffline(true);
+  await app.tap('Sign in or sign up');
+  await app.sees('Sign-in unavailable, browse as guest');
+  await app.setOffline(false);
+  await app.sees('Welcome back');
+});
+
 test('a scout has no way into the console', async () => {
   const app = await launch(server, {
     path: '/curator',

@@ -10,7 +10,9 @@ import { NotLoaded } from '../runtime/loaded';
 import { EmptyState } from '../ui/empty-state';
 import { useMember } from './use-member';
 
-const SignInFlow = lazyScreen('SignInFlow');
+export const SIGN_IN_UNAVAILABLE = 'Sign-in unavailable, browse as guest';
+
+const SignInFlow = lazyScreen('SignInFlow', SIGN_IN_UNAVAILABLE);
 
 export const SUSPENDED = 'A curator has suspended this account. You can browse, but not post.';
 

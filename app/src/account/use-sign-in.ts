@@ -2,8 +2,9 @@ import type { Carrier } from '@pizza/core/api/accounts';
 import type { ReplyOf } from '@pizza/core/api/contract';
 import { useRuntime } from '../runtime/runtime';
 import type { InputProps } from '../ui/field';
+import { SIGN_IN_UNAVAILABLE } from './gate';
 
-export const describeOutage = (): string => 'Sign-in unavailable, browse as guest';
+export const describeOutage = (): string => SIGN_IN_UNAVAILABLE;
 
 export const AS_PASSWORD = {
   secureTextEntry: true,

@@ -13,9 +13,14 @@ export function useMemberScreens(options?: { enabled: boolean }): UseQueryResult
 
 export function lazyScreen<Name extends keyof Props>(
   name: Name,
+  offlineAdvice?: string,
 ): (props: Props[Name]) => ReactNode {
   return function LazyScreen(props) {
     const screens = useMemberScreens();
-    return screens.data ? createElement(screens.data[name], props) : <NotLoaded query={screens} />;
+    return screens.data ? (
+      createElement(screens.data[name], props)
+    ) : (
+      <NotLoaded query={screens} advice={offlineAdvice} />
+    );
   };
 }

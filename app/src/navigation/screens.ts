@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AboutScreen, PrivacyScreen, RulesScreen } from '../about/about-screens';
+import { SIGN_IN_UNAVAILABLE } from '../account/gate';
 import { PlaceScreen } from '../places/place-screen';
 import { PriceScreen } from '../prices/price-screen';
 import { MyRatingsScreen } from '../ratings/own-ratings';
@@ -15,7 +16,7 @@ export const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } 
   Rules: RulesScreen,
   Privacy: PrivacyScreen,
   NotFound: NotFoundScreen,
-  SignIn: lazyScreen('SignInScreen'),
+  SignIn: lazyScreen('SignInScreen', SIGN_IN_UNAVAILABLE),
   Rate: lazyScreen('RateScreen'),
   EditRating: lazyScreen('EditRatingScreen'),
   ReportRating: lazyScreen('ReportRatingScreen'),

@@ -21,18 +21,16 @@ interface Props<Data> {
 /** What stands in for a query's data while there is none. */
 export function NotLoaded({
   query: { error, isFetching, refetch },
+  advice = 'Check your connection, then try again.',
 }: {
   query: Omit<Query<unknown>, 'data' | 'isFetchedAfterMount'>;
+  advice?: string;
 }): ReactNode {
   if (!error) return <Loading />;
   if (isRefusal(error))
     return <EmptyState icon="warning" title="This can’t be shown" advice={error.message} />;
   return (
-    <EmptyState
-      icon="offline"
-      title="Can’t reach the server"
-      advice="Check your connection, then try again."
-    >
+    <EmptyState icon="offline" title="Can’t reach the server" advice={advice}>
       <Button label="Try again" isBusy={isFetching} onPress={() => void refetch()} />
     </EmptyState>
   );
