@@ -10,12 +10,12 @@ export interface Column<Value> {
 export interface ColumnWriter<Value> {
   column: Column<Value>;
   /** Equal values, and only those, must have equal keys. */
-  add(key: string | number, value: Value): void;
+  add(key: string, value: Value): void;
 }
 
 export function columnWriter<Value>(): ColumnWriter<Value> {
   const column: Column<Value> = { values: [], refs: [] };
-  const refs = new Map<string | number, number>();
+  const refs = new Map<string, number>();
   return {
     column,
     add(key, value) {
